@@ -1,0 +1,7 @@
+/** Ends a subscription or cancels a timer. Calling it again has no effect. */
+export type Unsubscribe = () => void;
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
