@@ -1,0 +1,106 @@
+"""Request logging and the limit on body size."""
+
+import logging
+import time
+import uuid
+from contextvars import ContextVar
+
+from starlette.datastructures import Headers
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from swath.errors import ApiError
+
+MEBIBYTE = 1024 * 1024
+MAX_BODY_BYTES = MEBIBYTE
+# These leave room for the multipart envelope around the endpoint's own limit on the file.
+MAX_BODY_BYTES_BY_PATH = {
+    "/photos": 6 * MEBIBYTE,
+    "/yards/import/preview": 6 * MEBIBYTE,
+    "/yards/import": 10 * MEBIBYTE,
+}
+
+logger = logging.getLogger("swath.access")
+current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
+
+
+def add_request_id(record: logging.LogRecord) -> bool:
+    record.request_id = current_request_id.get()
+    return True
+
+
+def configure_logging() -> None:
+    handler = logging.StreamHandler()
+    handler.addFilter(add_request_id)
+    logging.basicConfig(format="%(asctime)s %(levelname)s [%(request_id)s] %(message)s", handlers=[handler])
+    logging.getLogger("swath").setLevel(logging.INFO)
+    # Uvicorn logs whole URLs, and those of invite, reset and proof pages contain tokens.
+    logging.getLogger("uvicorn.access").disabled = True
+
+
+class RequestLogMiddleware:
+    """Gives each request an id and logs it by route template, so no path or query value is logged."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        request_id = uuid.uuid4().hex
+        current_request_id.set(request_id)
+        start_time = time.perf_counter()
+        status_code = None
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+                message["headers"] = [
+                    *message.get("headers", ()),
+                    (b"x-request-id", request_id.encode()),
+                    (b"x-content-type-options", b"nosniff"),
+                ]
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_with_request_id)
+        except Exception:
+            logger.exception("Unhandled exception")
+            if status_code is not None:
+                raise
+            response = ApiError(500, "internal_error", f"Request {request_id} failed.").build_response()
+            await response(scope, receive, send_with_request_id)
+        finally:
+            route_template = getattr(scope.get("route"), "path", "(no route)")
+            duration_ms = (time.perf_counter() - start_time) * 1000
+            logger.info("%s %s %s %.0f ms", scope["method"], route_template, status_code, duration_ms)
+
+
+class BodySizeLimitMiddleware:
+    """Answers 413 as soon as the declared or received length of a body passes its limit."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        max_bytes = MAX_BODY_BYTES_BY_PATH.get(scope["path"], MAX_BODY_BYTES)
+        received_bytes = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
+                raise HTTPException(413)
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            if received_bytes > max_bytes:
+                raise HTTPException(413)
+            return message
+
+        await self.app(scope, receive_within_limit, send)

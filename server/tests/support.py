@@ -1,0 +1,86 @@
+"""Objects that the fixtures in conftest.py return."""
+
+import os
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from fastapi.testclient import TestClient
+from sqlalchemy import make_url
+
+DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432"
+PASSWORD = "correct horse battery"
+
+
+def generate_database_url():
+    """Return the URL of a new database name on the server of DATABASE_URL."""
+    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    return server_url.set(database=f"swath_test_{uuid4().hex}").render_as_string(hide_password=False)
+
+
+def generate_email():
+    return f"{uuid4().hex}@example.com"
+
+
+class DatabaseClient:
+    """Synchronous access to the database, through the app's event loop. Each call commits."""
+
+    def __init__(self, client):
+        self.portal = client.portal
+        self.database = client.app.state.database
+
+    def run(self, function):
+        """Return the result of `await function(session)`."""
+
+        async def run_in_transaction():
+            async with self.database.create_session.begin() as session:
+                return await function(session)
+
+        return self.portal.call(run_in_transaction)
+
+    def execute(self, statement, parameters=None):
+        return self.run(lambda session: session.execute(statement, parameters))
+
+    def insert(self, *rows):
+        """Insert model instances in order, and return the first."""
+
+        async def insert_rows(session):
+            for row in rows:
+                session.add(row)
+                await session.flush()
+
+        self.run(insert_rows)
+        return rows[0]
+
+    def get(self, model, primary_key):
+        return self.run(lambda session: session.get(model, primary_key))
+
+
+@dataclass
+class UserClient:
+    """A signed-in user, with the request methods of the test client."""
+
+    client: TestClient
+    id: UUID
+    org_id: UUID
+    email: str
+    display_name: str
+    refresh_token: str
+    headers: dict[str, str]
+
+    def request(self, method, url, *, headers=None, **options):
+        return self.client.request(method, url, headers=self.headers | (headers or {}), **options)
+
+    def get(self, url, **options):
+        return self.request("GET", url, **options)
+
+    def post(self, url, **options):
+        return self.request("POST", url, **options)
+
+    def put(self, url, **options):
+        return self.request("PUT", url, **options)
+
+    def patch(self, url, **options):
+        return self.request("PATCH", url, **options)
+
+    def delete(self, url, **options):
+        return self.request("DELETE", url, **options)
