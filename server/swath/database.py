@@ -76,7 +76,9 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     A GET runs in autocommit mode, which saves the round trips of BEGIN and COMMIT.
     """
     database: Database = request.app.state.database
-    create_session = database.create_autocommit_session if request.method == "GET" else database.create_session
+    create_session = (
+        database.create_autocommit_session if request.method == "GET" else database.create_session
+    )
     session = create_session()
     try:
         yield session

@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import bcrypt
+import jwt
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import func, select
@@ -15,7 +16,6 @@ from swath.main import create_app
 from swath.models import Device, Organization, PendingTask, User
 from swath.settings import Settings
 from tests.support import PASSWORD, DatabaseClient, UserClient, generate_database_url, generate_email
-import jwt
 
 BCRYPT_ROUNDS = 4
 PASSWORD_HASH = bcrypt.hashpw(PASSWORD.encode(), bcrypt.gensalt(BCRYPT_ROUNDS)).decode()

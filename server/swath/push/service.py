@@ -1,40 +1,54 @@
 """The push interface, and the messages that the API sends through it."""
 
 import logging
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from datetime import date
 from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from swath.models import Language, User
 from swath.outbox import enqueue_task
 
-SEND_ROUTE_CHANGED_TASK = "send_route_changed"
+SEND_PUSH_MESSAGE_TASK = "send_push_message"
+
+ROUTE_CHANGED_TITLES: dict[Language, str] = {"en": "Your route changed", "es": "Tu ruta cambió"}
+ROUTE_CHANGED_BODIES: dict[Language, str] = {
+    "en": "Open Swath to see your stops for {date.month}/{date.day}.",
+    "es": "Abre Swath para ver tus paradas del {date.day}/{date.month}.",
+}
 
 logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
 class PushMessage:
-    """Carries no text: the app syncs, then words the notification in its own language."""
+    """Shows on a lock screen, so it holds no address or gate code."""
 
-    type: str
-    date: str
+    title: str
+    body: str
+    data: dict[str, str]
 
 
 class PushService(Protocol):
     def send(self, user_id: UUID, message: PushMessage) -> None:
-        """Deliver `message` to every device of the user that has registered a push token."""
+        """Deliver `message` to the user's devices. Raise OSError to have the worker retry."""
 
 
 class NullPushService:
     """The default without a transport. The app then notices a changed route on its next sync."""
 
     def send(self, user_id: UUID, message: PushMessage) -> None:
-        logger.info("No push transport is configured; dropped %s for user %s", message.type, user_id)
+        logger.info("No push transport is configured; dropped a message for user %s", user_id)
 
 
-def notify_route_changed(session: AsyncSession, *, mower_id: UUID, route_date: date) -> None:
+async def notify_route_changed(session: AsyncSession, *, mower_id: UUID, route_date: date) -> None:
     """Send the mower a push message after `session` commits."""
-    enqueue_task(session, SEND_ROUTE_CHANGED_TASK, user_id=str(mower_id), route_date=route_date.isoformat())
+    mower = await session.get_one(User, mower_id)
+    message = PushMessage(
+        title=ROUTE_CHANGED_TITLES[mower.language],
+        body=ROUTE_CHANGED_BODIES[mower.language].format(date=route_date),
+        data={"type": "route_changed", "date": route_date.isoformat()},
+    )
+    enqueue_task(session, SEND_PUSH_MESSAGE_TASK, user_id=str(mower_id), message=asdict(message))
