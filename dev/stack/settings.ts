@@ -84,6 +84,10 @@ export function getServerEnvironment(settings: StackSettings): NodeJS.ProcessEnv
     PUBLIC_URL: settings.publicUrl,
     SMTP_URL: `smtp://${LOOPBACK_HOST}:${settings.smtpPort}`,
     MAIL_FROM: 'Swath <swath@example.com>',
+    // The tests create hundreds of accounts from one address, on a development stack too.
+    BCRYPT_ROUNDS: '4',
+    RATE_LIMIT_MULTIPLIER: '1000',
+    DATABASE_POOL_SIZE: '5',
     PYTHONUNBUFFERED: '1',
   };
 }
