@@ -1,0 +1,112 @@
+import type { Job, Route } from '@typings/api';
+import { findRoute, getYardIds, MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
+
+export type RouteChange = {
+  mowerId: string;
+  date: string;
+  yardIds: string[];
+  removedYardIds: string[];
+};
+
+/** A null field keeps each job's own value. */
+export type MoveTarget = { mowerId: string | null; date: string | null };
+
+export type MoveBlocker = 'inactive_mower' | 'skipped_on_target' | 'route_full';
+
+export type JobMove = {
+  movedJobs: Job[];
+  /** Jobs that stay where they are, because moving would lose them or be refused. */
+  blockedJobs: { job: Job; blocker: MoveBlocker }[];
+  changes: RouteChange[];
+  undoChanges: RouteChange[];
+};
+
+type RouteDelta = { mowerId: string; date: string; savedYardIds: string[]; yardIds: string[] };
+
+/**
+ * Computes the route writes that move the unstarted `jobs` to `target`, and those that undo it.
+ * A write that removes jobs lists no others, so an outdated copy of a route restores nothing.
+ */
+export function planJobMove(input: {
+  jobs: Job[];
+  target: MoveTarget;
+  routes: Route[];
+  activeMowerIds: string[];
+}): JobMove {
+  const { jobs, target, routes, activeMowerIds } = input;
+  const sources = new Map<string, RouteDelta>();
+  const destinations = new Map<string, RouteDelta>();
+  const movedJobs: Job[] = [];
+  const blockedJobs: JobMove['blockedJobs'] = [];
+
+  for (const job of jobs) {
+    const mowerId = target.mowerId ?? job.mowerId;
+    const date = target.date ?? job.date;
+    if (job.status !== 'scheduled' || (mowerId === job.mowerId && date === job.date)) {
+      continue;
+    }
+    const destination = getDelta(destinations, routes, mowerId, date);
+    const destinationYardIds = [...destination.savedYardIds, ...destination.yardIds];
+    // Without a chosen mower, any mower's visit on the target date makes this one redundant.
+    const isVisited = routes
+      .filter(route => route.date === date && (target.mowerId ?? route.mowerId) === route.mowerId)
+      .some(route =>
+        route.jobs.some(other => other.yardId === job.yardId && other.status !== 'skipped'),
+      );
+    const isMerged = isVisited || destination.yardIds.includes(job.yardId);
+
+    if (!isMerged && !activeMowerIds.includes(mowerId)) {
+      blockedJobs.push({ job, blocker: 'inactive_mower' });
+    } else if (!isMerged && destinationYardIds.includes(job.yardId)) {
+      blockedJobs.push({ job, blocker: 'skipped_on_target' });
+    } else if (!isMerged && destinationYardIds.length >= MAX_STOPS_PER_ROUTE) {
+      blockedJobs.push({ job, blocker: 'route_full' });
+    } else {
+      movedJobs.push(job);
+      getDelta(sources, routes, job.mowerId, job.date).yardIds.push(job.yardId);
+      if (!isMerged) {
+        destination.yardIds.push(job.yardId);
+      }
+    }
+  }
+
+  const sourceDeltas = [...sources.values()];
+  const destinationDeltas = [...destinations.values()].filter(delta => delta.yardIds.length > 0);
+  return {
+    movedJobs,
+    blockedJobs,
+    changes: [...destinationDeltas.map(createAddition), ...sourceDeltas.map(createRemoval)],
+    undoChanges: [...sourceDeltas.map(createAddition), ...destinationDeltas.map(createRemoval)],
+  };
+}
+
+/** Returns the entry of `deltas` for the route, and inserts an empty one when there is none. */
+function getDelta(
+  deltas: Map<string, RouteDelta>,
+  routes: Route[],
+  mowerId: string,
+  date: string,
+): RouteDelta {
+  const key = `${mowerId}/${date}`;
+  const delta = deltas.get(key) ?? {
+    mowerId,
+    date,
+    savedYardIds: getYardIds(findRoute(routes, mowerId, date)),
+    yardIds: [],
+  };
+  deltas.set(key, delta);
+  return delta;
+}
+
+function createAddition({ mowerId, date, savedYardIds, yardIds }: RouteDelta): RouteChange {
+  return {
+    mowerId,
+    date,
+    yardIds: [...new Set([...savedYardIds, ...yardIds])],
+    removedYardIds: [],
+  };
+}
+
+function createRemoval({ mowerId, date, yardIds }: RouteDelta): RouteChange {
+  return { mowerId, date, yardIds: [], removedYardIds: yardIds };
+}

@@ -1,0 +1,73 @@
+import type { Route, Yard } from '@typings/api';
+import type { RouteChange } from '@utils/moveJobs';
+import { findRoute, getYardIds, MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
+import { getDueDateInWeek } from '@utils/schedules';
+
+export type PlannedRoute = RouteChange & { addedYards: Yard[] };
+
+export type OmissionReason = 'inactive_mower' | 'date_passed' | 'route_full';
+
+export type WeekPlan = {
+  /** Sorted by date. Each lists the route's saved stops, then `addedYards`. */
+  routes: PlannedRoute[];
+  /** Yards that are due and have no job that week, but get none. */
+  omittedYards: { yard: Yard; reason: OmissionReason }[];
+  /** Yards that are due and already have a job that week. */
+  alreadyPlannedCount: number;
+};
+
+/** Returns a yard's index in its usual stop order; yards without one sort last. */
+export function getUsualSequence(yard: Yard): number {
+  return yard.schedule?.sequence ?? Number.MAX_SAFE_INTEGER;
+}
+
+/**
+ * Computes the jobs that the yards' schedules call for in the seven days from `weekStart`.
+ * `weekRoutes` must cover all seven days, or a yard that was moved would get a second job.
+ */
+export function planWeek(input: {
+  weekStart: string;
+  today: string;
+  yards: Yard[];
+  weekRoutes: Route[];
+  activeMowerIds: string[];
+}): WeekPlan {
+  const { weekStart, today, yards, weekRoutes, activeMowerIds } = input;
+  const plannedYardIds = new Set(weekRoutes.flatMap(getYardIds));
+  const routesByKey = new Map<string, PlannedRoute>();
+  const omittedYards: WeekPlan['omittedYards'] = [];
+  let alreadyPlannedCount = 0;
+
+  for (const yard of [...yards].sort((a, b) => getUsualSequence(a) - getUsualSequence(b))) {
+    const date = yard.schedule && getDueDateInWeek(yard.schedule, weekStart);
+    if (!yard.schedule || !date || yard.archived) {
+      continue;
+    }
+    const { mowerId } = yard.schedule;
+    const key = `${date}/${mowerId}`;
+    const route = routesByKey.get(key) ?? {
+      mowerId,
+      date,
+      yardIds: getYardIds(findRoute(weekRoutes, mowerId, date)),
+      removedYardIds: [],
+      addedYards: [],
+    };
+
+    if (plannedYardIds.has(yard.id)) {
+      alreadyPlannedCount += 1;
+    } else if (!activeMowerIds.includes(mowerId)) {
+      omittedYards.push({ yard, reason: 'inactive_mower' });
+    } else if (date < today) {
+      omittedYards.push({ yard, reason: 'date_passed' });
+    } else if (route.yardIds.length >= MAX_STOPS_PER_ROUTE) {
+      omittedYards.push({ yard, reason: 'route_full' });
+    } else {
+      route.yardIds.push(yard.id);
+      route.addedYards.push(yard);
+      routesByKey.set(key, route);
+    }
+  }
+
+  const routes = [...routesByKey.values()].sort((a, b) => a.date.localeCompare(b.date));
+  return { routes, omittedYards, alreadyPlannedCount };
+}
