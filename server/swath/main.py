@@ -5,8 +5,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
+from fastapi.staticfiles import StaticFiles
 from sqlalchemy import select
 
+from swath.auth.pages import router as auth_pages_router
 from swath.auth.router import router as auth_router
 from swath.broker import create_task_publisher
 from swath.database import Database, DatabaseSession
@@ -15,6 +17,7 @@ from swath.geocoding.router import router as geocoding_router
 from swath.jobs.router import router as jobs_router
 from swath.middleware import BodySizeLimitMiddleware, RequestLogMiddleware, configure_logging
 from swath.outbox import OutboxRelay, PublishTask
+from swath.pages import STATIC_DIRECTORY
 from swath.photos.router import router as photos_router
 from swath.proof_links.router import router as proof_links_router
 from swath.reports.router import router as reports_router
@@ -35,6 +38,7 @@ ROUTERS = (
     yards_router,
     geocoding_router,
     auth_router,
+    auth_pages_router,
     team_router,
     reports_router,
     proof_links_router,
@@ -70,6 +74,7 @@ def create_unconfigured_app() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     register_error_handlers(app)
     app.add_middleware(BodySizeLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)

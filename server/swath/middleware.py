@@ -17,7 +17,7 @@ MAX_BODY_BYTES = MEBIBYTE
 MAX_BODY_BYTES_BY_PATH = {
     "/photos": 6 * MEBIBYTE,
     "/yards/import/preview": 6 * MEBIBYTE,
-    "/yards/import": 10 * MEBIBYTE,
+    "/yards/import": 12 * MEBIBYTE,
 }
 
 logger = logging.getLogger("swath.access")

@@ -1,0 +1,5 @@
+{% extends "layout.html" %}
+{% block title %}{{ texts.title }}{% endblock %}
+{% block content %}
+<section class="card"><p>{{ texts.advice }}</p></section>
+{% endblock %}
