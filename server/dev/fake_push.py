@@ -29,7 +29,8 @@ class FakePushService:
     def send(self, user_id: UUID, message: PushMessage) -> None:
         logger.info("Push to user %s: %s. %s", user_id, message.title, message.body)
         key = f"{self.key_prefix}{user_id}"
-        self.redis.pipeline().rpush(key, json.dumps(asdict(message))).expire(key, MESSAGE_LIFETIME_SECONDS).execute()
+        self.redis.rpush(key, json.dumps(asdict(message)))
+        self.redis.expire(key, MESSAGE_LIFETIME_SECONDS)
 
     def take_messages(self, user_id: UUID) -> list[PushMessage]:
         try:

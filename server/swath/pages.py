@@ -19,7 +19,9 @@ PAGE_HEADERS = {
     "X-Robots-Tag": "noindex, nofollow",
 }
 
-templates = Environment(loader=PackageLoader("swath"), autoescape=select_autoescape(), undefined=StrictUndefined)
+templates = Environment(
+    loader=PackageLoader("swath"), autoescape=select_autoescape(), undefined=StrictUndefined
+)
 
 
 def render_page(template_name: str, *, status_code: int = 200, **context: Any) -> HTMLResponse:

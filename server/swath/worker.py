@@ -15,7 +15,12 @@ from swath.settings import Settings, load_settings
 
 THREAD_COUNT = 4
 # The delay doubles from 1 s to 60 s with jitter, so a task outlasts an outage of about three days.
-RETRY_OPTIONS = {"autoretry_for": (OSError,), "retry_backoff": 1, "retry_backoff_max": 60, "max_retries": 9000}
+RETRY_OPTIONS = {
+    "autoretry_for": (OSError,),
+    "retry_backoff": 1,
+    "retry_backoff_max": 60,
+    "max_retries": 9000,
+}
 
 
 def create_worker_app(settings: Settings, push_service: PushService) -> Celery:

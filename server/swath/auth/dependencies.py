@@ -33,19 +33,19 @@ class Caller:
         return self.role == "admin"
 
 
-# Built once, since it runs on every request. The columns are in the order of Caller's fields.
+# Built once, since it runs on every request.
 SELECT_CALLER = (
     select(
         User.id,
         User.org_id,
-        Device.id,
+        Device.id.label("device_id"),
         User.role,
         User.status,
         User.display_name,
         User.last_synced_at,
         User.route_revision,
         Organization.time_zone,
-        Organization.revision,
+        Organization.revision.label("organization_revision"),
     )
     .join_from(Device, User)
     .join_from(User, Organization)
@@ -74,11 +74,11 @@ async def get_current_user(request: Request, credentials: BearerCredentials) -> 
 
     database: Database = request.app.state.database
     async with database.autocommit_engine.connect() as connection:
-        row = (await connection.execute(SELECT_CALLER, {"device_id": device_id})).first()
+        row = (await connection.execute(SELECT_CALLER, {"device_id": device_id})).mappings().first()
     if row is None:
         raise build_unauthenticated_error()
 
-    caller = Caller(*row)
+    caller = Caller(**row)
     require_active_status(caller.status)
     return caller
 

@@ -40,7 +40,9 @@ async def issue_link(
         values={"organization_name": organization.name},
     )
     invite_url = build_link_url(settings, kind="invite", token=token)
-    return schemas.Invite(id=invite.id, email=invite.email, expires_at=invite.expires_at, invite_url=invite_url)
+    return schemas.Invite(
+        id=invite.id, email=invite.email, expires_at=invite.expires_at, invite_url=invite_url
+    )
 
 
 async def create_invite(
@@ -52,7 +54,9 @@ async def create_invite(
 
     await session.execute(
         delete(Invite).where(
-            Invite.org_id == caller.org_id, Invite.email == body.email, Invite.expires_at <= get_current_time()
+            Invite.org_id == caller.org_id,
+            Invite.email == body.email,
+            Invite.expires_at <= get_current_time(),
         )
     )
     invite = Invite(org_id=caller.org_id, email=body.email, language=body.language)
@@ -76,7 +80,9 @@ async def lock_open_invite(session: AsyncSession, *, caller: Caller, invite_id: 
 
 async def load_usable_invite(session: AsyncSession, *, token: str) -> Invite:
     """Return the invite of `token`, locked so that concurrent acceptances run one after the other."""
-    invite = await session.scalar(select(Invite).where(Invite.token_hash == hash_token(token)).with_for_update())
+    invite = await session.scalar(
+        select(Invite).where(Invite.token_hash == hash_token(token)).with_for_update()
+    )
     if invite is None:
         raise ApiError(404, "invite_invalid", "The token is unknown, revoked or replaced.")
     if invite.accepted_at is not None:
@@ -91,7 +97,9 @@ async def describe_invite(session: AsyncSession, *, invite: Invite) -> schemas.I
     return schemas.InviteDetails(email=invite.email, organization_name=organization.name)
 
 
-async def accept_invite(session: AsyncSession, *, settings: Settings, body: schemas.AcceptInviteRequest) -> User:
+async def accept_invite(
+    session: AsyncSession, *, settings: Settings, body: schemas.AcceptInviteRequest
+) -> User:
     invite = await load_usable_invite(session, token=body.token)
     mower = User(
         org_id=invite.org_id,

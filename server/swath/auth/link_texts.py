@@ -56,7 +56,8 @@ LINK_TEXTS: dict[LinkKind, dict[Language, Texts]] = {
         },
         "es": {
             "title": "Restablece tu contraseña de Swath",
-            "introduction": "Elige una contraseña nueva en la app. Se cerrará la sesión en tus otros teléfonos.",
+            "introduction": "Elige una contraseña nueva en la app. "
+            "Se cerrará la sesión en tus otros teléfonos.",
             "action": "Elegir contraseña nueva",
             "code_help": "Abre Swath en tu teléfono, toca “¿Olvidaste tu contraseña?”, luego "
             "“Tengo un código”, y pega este código.",

@@ -1,4 +1,4 @@
-"""The pages that invite and reset links open, since mail clients drop swath:// links. Neither uses up its token."""
+"""The pages of invite and reset links, since mail clients drop swath:// links. Neither consumes its token."""
 
 from typing import Annotated
 
@@ -17,7 +17,9 @@ router = APIRouter(include_in_schema=False)
 AcceptLanguage = Annotated[str, Header()]
 
 
-def render_link_page(kind: LinkKind, *, token: str, language: Language, values: dict[str, str]) -> HTMLResponse:
+def render_link_page(
+    kind: LinkKind, *, token: str, language: Language, values: dict[str, str]
+) -> HTMLResponse:
     texts = format_link_texts(kind, language, values)
     return render_page("link.html", kind=kind, token=token, language=language, texts=texts)
 
@@ -29,7 +31,9 @@ def render_unusable_link_page(kind: LinkKind, *, error: ApiError, accept_languag
 
 
 @router.get("/invite/{token}")
-async def show_invite_page(token: str, session: DatabaseSession, accept_language: AcceptLanguage = "") -> HTMLResponse:
+async def show_invite_page(
+    token: str, session: DatabaseSession, accept_language: AcceptLanguage = ""
+) -> HTMLResponse:
     try:
         invite = await invites.load_usable_invite(session, token=token)
     except ApiError as error:
@@ -40,7 +44,9 @@ async def show_invite_page(token: str, session: DatabaseSession, accept_language
 
 
 @router.get("/reset/{token}")
-async def show_reset_page(token: str, session: DatabaseSession, accept_language: AcceptLanguage = "") -> HTMLResponse:
+async def show_reset_page(
+    token: str, session: DatabaseSession, accept_language: AcceptLanguage = ""
+) -> HTMLResponse:
     try:
         user = await password_changes.load_reset_user(session, token=token)
     except ApiError as error:

@@ -21,7 +21,12 @@ MAX_OPEN_RESET_COUNT = 5
 
 
 async def replace_password(
-    session: AsyncSession, *, settings: Settings, user: User, password: str, kept_device_id: UUID | None = None
+    session: AsyncSession,
+    *,
+    settings: Settings,
+    user: User,
+    password: str,
+    kept_device_id: UUID | None = None,
 ) -> None:
     """Set the password, void the user's reset links, and sign out every device but `kept_device_id`."""
     user.password_hash = await hash_password(password, rounds=settings.bcrypt_rounds)
@@ -56,7 +61,9 @@ async def request_password_reset(session: AsyncSession, *, settings: Settings, e
 
     link_seed = generate_token()
     token_hash = hash_token(derive_link_token(link_seed, secret=settings.jwt_secret))
-    session.add(PasswordReset(user_id=user.id, token_hash=token_hash, expires_at=now + PASSWORD_RESET_LIFETIME))
+    session.add(
+        PasswordReset(user_id=user.id, token_hash=token_hash, expires_at=now + PASSWORD_RESET_LIFETIME)
+    )
     enqueue_link_mail(
         session, kind="reset", recipient=user.email, language=user.language, link_seed=link_seed, values={}
     )

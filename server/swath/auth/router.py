@@ -59,13 +59,17 @@ async def get_account(caller: CurrentUser, session: DatabaseSession) -> schemas.
 
 
 @router.patch("/me")
-async def update_account(body: schemas.UserUpdate, caller: CurrentUser, session: DatabaseSession) -> schemas.Account:
+async def update_account(
+    body: schemas.UserUpdate, caller: CurrentUser, session: DatabaseSession
+) -> schemas.Account:
     await service.update_user(session, caller=caller, body=body)
     return await service.load_account(session, user_id=caller.id)
 
 
 @router.put("/push-token", status_code=204)
-async def set_push_token(body: schemas.PushTokenRequest, caller: CurrentUser, session: DatabaseSession) -> None:
+async def set_push_token(
+    body: schemas.PushTokenRequest, caller: CurrentUser, session: DatabaseSession
+) -> None:
     await service.set_push_token(session, caller=caller, push_token=body.push_token)
 
 
@@ -116,7 +120,11 @@ async def create_invite(
 
 @router.post("/invites/{invite_id}/resend")
 async def resend_invite(
-    invite_id: UUID, caller: AdminUser, session: DatabaseSession, settings: AppSettings, limiter: AppRateLimiter
+    invite_id: UUID,
+    caller: AdminUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+    limiter: AppRateLimiter,
 ) -> schemas.Invite:
     await limiter.count_hit(rate_limits.INVITE_PER_ORGANIZATION, caller.org_id)
     invite = await invites.lock_open_invite(session, caller=caller, invite_id=invite_id)
@@ -129,7 +137,9 @@ async def revoke_invite(invite_id: UUID, caller: AdminUser, session: DatabaseSes
 
 
 @router.post("/invite-details")
-async def get_invite_details(body: schemas.InviteTokenRequest, session: DatabaseSession) -> schemas.InviteDetails:
+async def get_invite_details(
+    body: schemas.InviteTokenRequest, session: DatabaseSession
+) -> schemas.InviteDetails:
     invite = await invites.load_usable_invite(session, token=body.token)
     return await invites.describe_invite(session, invite=invite)
 

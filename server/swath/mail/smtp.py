@@ -14,7 +14,7 @@ logger = logging.getLogger(__name__)
 
 
 def send_mail(smtp_url: str, message: EmailMessage) -> None:
-    """Send `message`, or drop it if the server refuses its recipient for good. Other failures raise OSError."""
+    """Send `message`, or drop it if its recipient is permanently refused. Other failures raise OSError."""
     url = urlsplit(smtp_url)
     host, port = url.hostname or "", url.port or DEFAULT_PORTS[url.scheme]
     connection = (

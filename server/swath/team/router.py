@@ -20,9 +20,13 @@ async def list_team_members(caller: AdminUser, session: DatabaseSession) -> Team
 async def update_team_member(
     user_id: UUID, body: TeamMemberUpdate, caller: AdminUser, session: DatabaseSession
 ) -> TeamMember:
-    return service.describe_user(await service.update_member(session, caller=caller, user_id=user_id, body=body))
+    return service.describe_user(
+        await service.update_member(session, caller=caller, user_id=user_id, body=body)
+    )
 
 
 @router.patch("/organization")
-async def update_organization(body: OrganizationUpdate, caller: AdminUser, session: DatabaseSession) -> Organization:
+async def update_organization(
+    body: OrganizationUpdate, caller: AdminUser, session: DatabaseSession
+) -> Organization:
     return Organization.model_validate(await service.update_organization(session, caller=caller, body=body))

@@ -39,12 +39,16 @@ async def list_members(session: AsyncSession, *, caller: Caller) -> list[TeamMem
         select(User).where(User.org_id == caller.org_id).order_by(func.lower(User.display_name), User.id)
     )
     invites = await session.scalars(
-        select(Invite).where(Invite.org_id == caller.org_id, Invite.accepted_at.is_(None)).order_by(Invite.email)
+        select(Invite)
+        .where(Invite.org_id == caller.org_id, Invite.accepted_at.is_(None))
+        .order_by(Invite.email)
     )
     return [*map(describe_user, users), *map(describe_invite, invites)]
 
 
-async def update_member(session: AsyncSession, *, caller: Caller, user_id: UUID, body: TeamMemberUpdate) -> User:
+async def update_member(
+    session: AsyncSession, *, caller: Caller, user_id: UUID, body: TeamMemberUpdate
+) -> User:
     # This update locks the organization's row, so two admins cannot remove each other concurrently.
     await increment_organization_revision(session, caller.org_id)
     user = await session.scalar(select(User).where(User.id == user_id, User.org_id == caller.org_id))
@@ -63,7 +67,9 @@ async def update_member(session: AsyncSession, *, caller: Caller, user_id: UUID,
     return user
 
 
-async def update_organization(session: AsyncSession, *, caller: Caller, body: OrganizationUpdate) -> Organization:
+async def update_organization(
+    session: AsyncSession, *, caller: Caller, body: OrganizationUpdate
+) -> Organization:
     await increment_organization_revision(session, caller.org_id)
     organization = await session.get_one(Organization, caller.org_id)
     organization.name = body.name or organization.name
