@@ -30,9 +30,7 @@ class Yard(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
-    schedule: Mapped["YardSchedule | None"] = relationship(
-        lazy="raise", cascade="all, delete-orphan"
-    )
+    schedule: Mapped["YardSchedule | None"] = relationship(lazy="raise", cascade="all, delete-orphan")
 
 
 class YardSchedule(Base):

@@ -1,0 +1,59 @@
+"""Validates an uploaded JPEG and derives the files to store. Runs off the event loop."""
+
+import io
+import struct
+from dataclasses import dataclass
+
+from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
+
+from swath.errors import ApiError
+
+MAX_PHOTO_BYTES = 5 * 1024 * 1024
+MAX_SIDE_PIXELS = 1600
+PHOTO_QUALITY = 88
+THUMBNAIL_SIZE = (320, 320)
+THUMBNAIL_QUALITY = 62
+
+
+@dataclass(frozen=True)
+class PhotoFiles:
+    original: bytes
+    thumbnail: bytes
+
+
+def build_too_large_error(status_code: int) -> ApiError:
+    message = f"A photo has at most {MAX_PHOTO_BYTES} bytes and {MAX_SIDE_PIXELS} pixels on each side."
+    return ApiError(status_code, "photo_too_large", message)
+
+
+def encode_jpeg(image: Image.Image, *, quality: int) -> bytes:
+    buffer = io.BytesIO()
+    icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
+    # Pillow copies an image's comment unless it is given another.
+    image.convert("RGB").save(buffer, "JPEG", quality=quality, icc_profile=icc_profile, comment=b"")
+    return buffer.getvalue()
+
+
+def has_metadata(image: JpegImageFile) -> bool:
+    return any(not content.startswith((b"JFIF\0", b"ICC_PROFILE\0")) for _marker, content in image.applist)
+
+
+def create_photo_files(content: bytes) -> PhotoFiles:
+    """Return `content` upright and without metadata, re-encoding it only if it has any."""
+    if len(content) > MAX_PHOTO_BYTES:
+        raise build_too_large_error(413)
+    try:
+        # Opening reads only the header, so an oversized image is refused before any pixel is decoded.
+        jpeg = JpegImageFile(io.BytesIO(content))
+        if max(jpeg.size) > MAX_SIDE_PIXELS:
+            raise build_too_large_error(422)
+        image: Image.Image = jpeg
+        if has_metadata(jpeg):
+            image = ImageOps.exif_transpose(jpeg)
+            content = encode_jpeg(image, quality=PHOTO_QUALITY)
+        # Decoding is the validation: Pillow's verify() accepts a truncated file.
+        image.thumbnail(THUMBNAIL_SIZE)
+        return PhotoFiles(original=content, thumbnail=encode_jpeg(image, quality=THUMBNAIL_QUALITY))
+    except (OSError, SyntaxError, ValueError, TypeError, struct.error) as error:
+        raise ApiError(422, "invalid_photo", "The file is not a complete JPEG image.") from error
