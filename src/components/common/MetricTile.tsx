@@ -1,0 +1,30 @@
+import type { JSX } from 'react';
+
+import { Column, Row } from '@components/layout/Stack';
+import type { Tone } from '@theme/colors';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+
+type MetricTileProps = { icon: IconComponent; value: string; label: string; tone?: Tone };
+
+/** Takes an equal share of the parent `Row`. */
+export function MetricTile({ icon, value, label, tone }: MetricTileProps): JSX.Element {
+  return (
+    <Column isFlexible>
+      <Card>
+        <Row gap="sm" isWrapping>
+          <IconTile icon={icon} tone={tone} />
+          <Column gap="none">
+            <AppText variant="title">{value}</AppText>
+            <AppText variant="meta" color="textSecondary">
+              {label}
+            </AppText>
+          </Column>
+        </Row>
+      </Card>
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+import type { JSX, ReactNode } from 'react';
+
+import { ErrorState } from './ErrorState';
+import { RefreshErrorStrip } from './RefreshErrorStrip';
+import { ListSkeleton } from './Skeleton';
+
+type QueryContentProps<Data> = {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Chooses between the skeleton, the error state, and the data with its failed-refresh strip. */
+export function QueryContent<Data>({
+  query: { data, error, refetch },
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryContentProps<Data>): JSX.Element {
+  if (data === undefined) {
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <>{skeleton}</>;
+  }
+  return (
+    <>
+      {error ? <RefreshErrorStrip onRetry={refetch} /> : null}
+      {children(data)}
+    </>
+  );
+}

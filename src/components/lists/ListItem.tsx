@@ -1,0 +1,106 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@components/common/AppText';
+import { Icon, type IconComponent } from '@components/common/Icon';
+import { IconTile } from '@components/common/IconTile';
+import { PressableSurface } from '@components/common/PressableSurface';
+import { Column } from '@components/layout/Stack';
+import { colors, type Tone } from '@theme/colors';
+import { sizes, spacing } from '@theme/metrics';
+
+import { SelectionMark } from './SelectionMark';
+
+type ListItemProps = {
+  title: string;
+  subtitle?: string;
+  /** Shown in an `IconTile`, when there is no `leading` element. */
+  icon?: IconComponent;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron. It must not be tappable if `onPress` is set. */
+  trailing?: ReactNode;
+  /** Shown under the subtitle, for example tags. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row a checkbox or radio button, with its mark at the end. */
+  selection?: { role: 'checkbox' | 'radio'; isSelected: boolean };
+  isHighlighted?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  testID?: string;
+};
+
+export function ListItem({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  onPress,
+  selection,
+  isHighlighted = false,
+  isDisabled = false,
+  accessibilityLabel,
+  testID,
+}: ListItemProps): JSX.Element {
+  const style = [styles.item, isHighlighted && styles.highlighted, isDisabled && styles.disabled];
+  const hasChevron = onPress !== undefined && trailing === undefined && selection === undefined;
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Column gap="xxs" isFlexible>
+        <AppText variant="row" color={tone === 'danger' ? 'dangerText' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="meta" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+      {trailing}
+      {selection && <SelectionMark shape={selection.role} isSelected={selection.isSelected} />}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={style} testID={testID}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <PressableSurface
+      feedback="highlight"
+      role={selection?.role ?? 'button'}
+      aria-checked={selection?.isSelected}
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={style}
+      testID={testID}
+    >
+      {content}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listItem,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  highlighted: { backgroundColor: colors.accentWash },
+  disabled: { opacity: 0.5 },
+});

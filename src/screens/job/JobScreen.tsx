@@ -1,0 +1,3 @@
+export function JobScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JobReviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NeedsReviewScreen(): null {
+  return null;
+}

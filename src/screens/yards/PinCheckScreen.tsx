@@ -1,0 +1,3 @@
+export function PinCheckScreen(): null {
+  return null;
+}

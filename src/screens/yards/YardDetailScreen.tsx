@@ -1,0 +1,3 @@
+export function YardDetailScreen(): null {
+  return null;
+}

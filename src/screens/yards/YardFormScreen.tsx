@@ -1,0 +1,3 @@
+export function YardFormScreen(): null {
+  return null;
+}

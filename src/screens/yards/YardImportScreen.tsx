@@ -1,0 +1,3 @@
+export function YardImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function YardsScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const MAX_JOB_TEXT_LENGTH = 1000;
