@@ -11,16 +11,17 @@ down_revision = None
 def upgrade() -> None:
     op.create_table(
         "address_points",
-        sa.Column("street_address", sa.Text(), nullable=False),
-        sa.Column("postal_code", sa.Text(), nullable=False),
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
-        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("postal_code", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
-        sa.PrimaryKeyConstraint(
-            "street_address", "postal_code", "city", "state", name=op.f("pk_address_points")
-        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_address_points")),
     )
+    op.create_index(op.f("ix_address_points_source"), "address_points", ["source"], unique=False)
+    op.create_index(op.f("ix_address_points_street"), "address_points", ["street"], unique=False)
     op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -136,7 +137,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_password_resets")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_password_resets_token_hash")),
     )
-    op.create_index(op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
+    )
     op.create_table(
         "routes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -161,7 +164,9 @@ def upgrade() -> None:
         sa.Column("first_date", sa.Date(), nullable=False),
         sa.Column("is_paused", sa.Boolean(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=True),
-        sa.ForeignKeyConstraint(["mower_id"], ["users.id"], name=op.f("fk_yard_schedules_mower_id")),
+        sa.ForeignKeyConstraint(
+            ["mower_id"], ["users.id"], name=op.f("fk_yard_schedules_mower_id")
+        ),
         sa.ForeignKeyConstraint(["yard_id"], ["yards.id"], name=op.f("fk_yard_schedules_yard_id")),
         sa.PrimaryKeyConstraint("yard_id", name=op.f("pk_yard_schedules")),
     )
@@ -225,7 +230,9 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'in_progress'"),
     )
-    op.create_index(op.f("ix_jobs_mower_id_date_id"), "jobs", ["mower_id", "date", "id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_mower_id_date_id"), "jobs", ["mower_id", "date", "id"], unique=False
+    )
     op.create_index(op.f("ix_jobs_org_id_date_id"), "jobs", ["org_id", "date", "id"], unique=False)
     op.create_index(op.f("ix_jobs_route_id"), "jobs", ["route_id"], unique=False)
     op.create_index(
@@ -242,7 +249,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("flagged AND verified_at IS NULL"),
     )
-    op.create_index(op.f("ix_jobs_yard_id_date_id"), "jobs", ["yard_id", "date", "id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_yard_id_date_id"), "jobs", ["yard_id", "date", "id"], unique=False
+    )
     op.create_table(
         "job_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -304,9 +313,13 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_proof_links_created_by")),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_proof_links_created_by")
+        ),
         sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_proof_links_job_id")),
-        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_proof_links_org_id")),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_proof_links_org_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_proof_links")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_proof_links_token_hash")),
     )
@@ -317,7 +330,9 @@ def upgrade() -> None:
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column(
             "type",
-            sa.Enum("gate_locked", "dog", "obstacle", "damage", "weather", "other", native_enum=False),
+            sa.Enum(
+                "gate_locked", "dog", "obstacle", "damage", "weather", "other", native_enum=False
+            ),
             nullable=False,
         ),
         sa.Column("text", sa.Text(), nullable=False),
@@ -342,7 +357,9 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.drop_index("ix_issues_open", table_name="issues", postgresql_where=sa.text("status = 'open'"))
+    op.drop_index(
+        "ix_issues_open", table_name="issues", postgresql_where=sa.text("status = 'open'")
+    )
     op.drop_index(op.f("ix_issues_job_id"), table_name="issues")
     op.drop_table("issues")
     op.drop_index(op.f("ix_proof_links_job_id"), table_name="proof_links")
@@ -395,4 +412,6 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_table("pending_tasks")
     op.drop_table("organizations")
+    op.drop_index(op.f("ix_address_points_street"), table_name="address_points")
+    op.drop_index(op.f("ix_address_points_source"), table_name="address_points")
     op.drop_table("address_points")

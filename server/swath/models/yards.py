@@ -50,9 +50,11 @@ class AddressPoint(Base):
 
     __tablename__ = "address_points"
 
-    street_address: Mapped[str] = mapped_column(primary_key=True)
-    postal_code: Mapped[str] = mapped_column(primary_key=True)
-    city: Mapped[str] = mapped_column(primary_key=True)
-    state: Mapped[str] = mapped_column(primary_key=True)
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    source: Mapped[str] = mapped_column(index=True)
+    # `street` includes the house number. It and `city` are normalized; an unknown locality is "".
+    street: Mapped[str] = mapped_column(index=True)
+    city: Mapped[str]
+    postal_code: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]

@@ -1,0 +1,9 @@
+MEBIBYTE = 1024 * 1024
+
+MAX_FILE_BYTES = 5 * MEBIBYTE
+MAX_EXPANDED_WORKBOOK_BYTES = 25 * MEBIBYTE
+MAX_ROW_COUNT = 5000
+MAX_COLUMN_COUNT = 300
+MAX_SHEET_COUNT = 50
+# The header is searched for among this many non-empty rows at the top of a table.
+MAX_LEADING_ROW_COUNT = 30
