@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { compilerOptions } = require('./tsconfig.json');
 
 const removeWildcard = pattern => pattern.replace('/*', '');
@@ -8,6 +10,21 @@ const alias = Object.fromEntries(
   ]),
 );
 
+// Only the phone's entry point reads `.env`, and only these settings can reach the bundle.
+const phoneSettings = {
+  test: filename => filename === path.join(__dirname, 'index.js'),
+  plugins: [
+    [
+      'module:react-native-dotenv',
+      {
+        path: path.join(__dirname, '.env'),
+        allowlist: ['API_URL', 'GOOGLE_MAPS_API_KEY', 'SENTRY_DSN'],
+        quiet: true,
+      },
+    ],
+  ],
+};
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -16,4 +33,5 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  overrides: [phoneSettings],
 };

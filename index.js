@@ -1,9 +1,25 @@
-/**
- * @format
- */
+// Hermes lacks `crypto.getRandomValues` (uuid) and `Intl.PluralRules` (i18next), so these are first.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
 
+import { API_URL, GOOGLE_MAPS_API_KEY, SENTRY_DSN } from '@env';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+import { createAppConfig } from '@services/device/native/appConfig';
+import { createNativeServices } from '@services/device/native/createNativeServices';
+
+import { App } from './App';
+import { name as appName } from './app.json';
+import { version as appVersion } from './package.json';
+
+const services = createNativeServices({
+  hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+  sentryDsn: SENTRY_DSN,
+});
+const config = createAppConfig({ apiUrl: API_URL, appVersion, isDebugBuild: __DEV__ });
+
+function PhoneApp() {
+  return <App services={services} config={config} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,11 +1,11 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Python's virtual environment and local data hold many files that Metro would otherwise watch.
+const blockList = ['server', '.data'].map(directory => {
+  const prefix = path.join(__dirname, directory) + path.sep;
+  return new RegExp(`^${prefix.replace(/[^\w]/g, '\\$&')}`);
+});
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), { resolver: { blockList } });

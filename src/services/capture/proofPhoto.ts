@@ -3,10 +3,9 @@ import { v4 as createUuid } from 'uuid';
 import { getPhotoPath } from '@services/device/paths';
 import type { DeviceServices, FilePath, KeyValueStore } from '@services/device/types';
 
-export type PhotoQuality = 'low' | 'standard' | 'high';
+export type PhotoQuality = 'standard' | 'high';
 
 const RESIZE_OPTIONS: Record<PhotoQuality, { maxSidePx: number; quality: number }> = {
-  low: { maxSidePx: 1024, quality: 60 },
   standard: { maxSidePx: 1600, quality: 70 },
   high: { maxSidePx: 1600, quality: 90 },
 };

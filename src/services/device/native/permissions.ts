@@ -1,0 +1,55 @@
+import { Platform } from 'react-native';
+import {
+  PERMISSIONS,
+  request,
+  requestLocationAccuracy,
+  requestMultiple,
+  requestNotifications,
+  type PermissionStatus as LibraryStatus,
+} from 'react-native-permissions';
+
+import type { LocationPermissionStatus, PermissionService, PermissionStatus } from '../types';
+
+/** A key of `NSLocationTemporaryUsageDescriptionDictionary` in Info.plist. */
+const PRECISE_LOCATION_PURPOSE_KEY = 'JobProof';
+
+const STATUSES: Record<LibraryStatus, PermissionStatus> = {
+  granted: 'granted',
+  limited: 'granted',
+  denied: 'denied',
+  blocked: 'blocked',
+  unavailable: 'blocked',
+};
+
+async function requestAndroidLocation(): Promise<LocationPermissionStatus> {
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
+  // Android 12 and later ignore a request for fine location alone.
+  const statuses = await requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
+  const fineStatus = STATUSES[statuses[ACCESS_FINE_LOCATION]];
+  const isCoarseGranted = statuses[ACCESS_COARSE_LOCATION] === 'granted';
+  return fineStatus !== 'granted' && isCoarseGranted ? 'approximate' : fineStatus;
+}
+
+async function requestIosLocation(): Promise<LocationPermissionStatus> {
+  const status = STATUSES[await request(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE)];
+  if (status !== 'granted') {
+    return status;
+  }
+  // It prompts only when Precise Location is off, and rejects when iOS declines to prompt.
+  const accuracy = await requestLocationAccuracy({
+    purposeKey: PRECISE_LOCATION_PURPOSE_KEY,
+  }).catch(() => 'reduced');
+  return accuracy === 'full' ? 'granted' : 'approximate';
+}
+
+export const permissions: PermissionService = {
+  async requestCamera() {
+    const permission = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+    return STATUSES[await request(permission)];
+  },
+  requestLocation: () => (Platform.OS === 'ios' ? requestIosLocation() : requestAndroidLocation()),
+  async requestNotifications() {
+    const { status } = await requestNotifications(['alert', 'sound']);
+    return STATUSES[status];
+  },
+};
