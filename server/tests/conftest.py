@@ -1,6 +1,6 @@
 """A run has its own database and one app. Tests are isolated by having their own organizations."""
 
-import time
+from contextlib import ExitStack
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
@@ -8,14 +8,21 @@ import bcrypt
 import jwt
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from dev.database import create_database, drop_database
 from swath.auth.tokens import JWT_ALGORITHM, generate_token, hash_token
 from swath.main import create_app
 from swath.models import Device, Organization, PendingTask, User
 from swath.settings import Settings
-from tests.support import PASSWORD, DatabaseClient, UserClient, generate_database_url, generate_email
+from tests.support import (
+    PASSWORD,
+    DatabaseClient,
+    UserClient,
+    generate_database_url,
+    generate_email,
+    wait_until,
+)
 
 BCRYPT_ROUNDS = 4
 PASSWORD_HASH = bcrypt.hashpw(PASSWORD.encode(), bcrypt.gensalt(BCRYPT_ROUNDS)).decode()
@@ -48,9 +55,32 @@ def published_tasks():
 @pytest.fixture(scope="session")
 def client(settings, published_tasks):
     """An anonymous client. The app hands its background tasks to `published_tasks` instead of Redis."""
-    app = create_app(settings, lambda name, arguments: published_tasks.append((name, arguments)))
+    app = create_app(settings, lambda *task: published_tasks.append(task))
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def isolated_settings(settings):
+    """Settings with an empty database, for a test whose tasks the shared app must not publish."""
+    database_url = generate_database_url()
+    create_database(database_url)
+    yield settings.model_copy(update={"database_url": database_url})
+    drop_database(database_url)
+
+
+@pytest.fixture
+def create_client(settings, published_tasks):
+    """Start another app on the shared database, as a second API process would be."""
+    with ExitStack() as stack:
+
+        def create_client(ip_address="192.0.2.1", **overrides):
+            app = create_app(
+                settings.model_copy(update=overrides), lambda *task: published_tasks.append(task)
+            )
+            return stack.enter_context(TestClient(app, client=(ip_address, 50000)))
+
+        yield create_client
 
 
 @pytest.fixture(scope="session")
@@ -63,10 +93,7 @@ def take_tasks(database, published_tasks):
     """Return the (name, arguments) of each task enqueued since the start of the test or the last call."""
 
     def take_tasks():
-        deadline = time.monotonic() + 10
-        while database.execute(select(func.count()).select_from(PendingTask)).scalar_one():
-            assert time.monotonic() < deadline, "The outbox relay did not publish the pending tasks."
-            time.sleep(0.02)
+        wait_until(lambda: database.execute(select(PendingTask.id)).first() is None)
         tasks = published_tasks.copy()
         published_tasks.clear()
         return tasks

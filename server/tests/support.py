@@ -1,6 +1,9 @@
-"""Objects that the fixtures in conftest.py return."""
+"""Helpers for all tests, and the objects that the fixtures in conftest.py return."""
 
 import os
+import socket
+import time
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
@@ -19,6 +22,29 @@ def generate_database_url():
 
 def generate_email():
     return f"{uuid4().hex}@example.com"
+
+
+def get_error(response):
+    return response.status_code, response.json().get("code")
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return server.getsockname()[1]
+
+
+def wait_until(condition, timeout_seconds=30):
+    """Return the first truthy result of `condition`."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := condition()):
+        assert time.monotonic() < deadline, f"The condition was still false after {timeout_seconds} s."
+        time.sleep(0.02)
+    return result
+
+
+def run_concurrently(*functions):
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(lambda function: function(), functions))
 
 
 class DatabaseClient:
