@@ -7,8 +7,10 @@ from swath.auth.dependencies import AdminUser
 from swath.browser_language import BrowserLanguage
 from swath.database import DatabaseSession
 from swath.errors import build_not_found_error
+from swath.jobs.access import get_job
 from swath.models import Organization
 from swath.pages import PAGE_HEADERS
+from swath.photos.storage import build_photo_response
 from swath.proof_links import service
 from swath.proof_links.page import render_proof_page, render_unusable_link_page
 from swath.proof_links.schemas import CreatedProofLink, ProofLink, ProofLinkList
@@ -21,13 +23,13 @@ router = APIRouter(tags=["proof links"])
 async def create_proof_link(
     job_id: UUID, admin: AdminUser, session: DatabaseSession, settings: AppSettings
 ) -> CreatedProofLink:
-    job = await service.get_organization_job(session, org_id=admin.org_id, job_id=job_id)
+    job = await get_job(session, caller=admin, job_id=job_id)
     return await service.create_link(session, admin=admin, job=job, public_url=settings.public_url)
 
 
 @router.get("/jobs/{job_id}/proof-links")
 async def list_proof_links(job_id: UUID, admin: AdminUser, session: DatabaseSession) -> ProofLinkList:
-    job = await service.get_organization_job(session, org_id=admin.org_id, job_id=job_id)
+    job = await get_job(session, caller=admin, job_id=job_id)
     links = await service.list_active_links(session, job=job)
     return ProofLinkList(items=[ProofLink.model_validate(link) for link in links])
 
@@ -60,4 +62,6 @@ async def get_proof_photo(
     photo = next((photo for photo in photos if photo.id == photo_id), None)
     if photo is None:
         raise build_not_found_error("Photo")
-    return FileResponse(settings.media_directory / photo.storage_key, headers=PAGE_HEADERS)
+    return await build_photo_response(
+        settings.media_directory, photo.storage_key, "original", headers=PAGE_HEADERS
+    )

@@ -16,13 +16,6 @@ LINK_LIFETIME = timedelta(days=30)
 MAX_ACTIVE_LINK_COUNT = 20
 
 
-async def get_organization_job(session: AsyncSession, *, org_id: UUID, job_id: UUID) -> Job:
-    job = await session.scalar(select(Job).where(Job.id == job_id, Job.org_id == org_id))
-    if job is None:
-        raise build_not_found_error("Job")
-    return job
-
-
 async def list_active_links(session: AsyncSession, *, job: Job) -> Sequence[ProofLink]:
     statement = (
         select(ProofLink)
