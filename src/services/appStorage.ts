@@ -1,0 +1,33 @@
+import type { StorageService } from '@services/device/types';
+import type { Preferences } from '@store/preferencesSlice';
+import type { Session } from '@typings/api';
+
+import { ApiError } from './apiError';
+import { createSerializer } from './serializer';
+
+interface AppRecords {
+  session: Session;
+  preferences: Preferences;
+  clockOffsetMs: number;
+}
+
+/** The records that belong to the phone rather than to a user. */
+export interface AppStorage {
+  read<Key extends keyof AppRecords>(key: Key): Promise<AppRecords[Key] | null>;
+  /** A null `value` removes the record. */
+  write<Key extends keyof AppRecords>(key: Key, value: AppRecords[Key] | null): Promise<void>;
+}
+
+export function openAppStorage(storageService: StorageService): AppStorage {
+  const store = storageService.openStore('app');
+  const serialize = createSerializer();
+  return {
+    read: async key => JSON.parse((await store.getItem(key)) ?? 'null'),
+    write: (key, value) =>
+      serialize(() =>
+        value === null ? store.removeItem(key) : store.setItem(key, JSON.stringify(value)),
+      ).catch(() => {
+        throw new ApiError('storage_failed');
+      }),
+  };
+}

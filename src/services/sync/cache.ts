@@ -1,0 +1,110 @@
+import { createNextState } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { serverDataChanged } from '@store/serverDataSlice';
+
+import type { SyncContext } from './context';
+import { applyAcknowledgement } from './rules/acknowledgement';
+import { keepJobsWithUnsentWork, pruneServerData } from './rules/retention';
+import { EMPTY_SERVER_DATA } from './rules/serverData';
+import type { Acknowledgement, ServerData } from './types';
+import { CACHE_PREFIX } from './userStorage';
+
+export interface Refresh<Response> {
+  /** Resolves to null when the server's data has not changed. */
+  fetch(): Promise<Response | null>;
+  apply(draft: ServerData, response: Response): void;
+  /** `isExact` is false when local changes were merged into the response. */
+  onStored?(result: { before: ServerData; after: ServerData; isExact: boolean }): void;
+}
+
+/** The last known server data, in Redux and in storage. */
+export interface Cache {
+  /** Loads the stored data, without what is dated before `firstDate`. Load the queue first. */
+  load(firstDate: string): Promise<void>;
+  refresh<Response>(refresh: Refresh<Response>): Promise<void>;
+  /** Rejects when storage fails. */
+  acknowledge(acknowledgement: Acknowledgement): Promise<void>;
+}
+
+const TABLE_NAMES = Object.keys(EMPTY_SERVER_DATA) as (keyof ServerData)[];
+
+function listRecords(data: ServerData, tableNames: (keyof ServerData)[]): Map<string, unknown> {
+  return new Map(
+    tableNames.flatMap(name =>
+      Object.entries(data[name])
+        .filter(([, record]) => record !== undefined)
+        .map(([id, record]) => [`${name}/${id}`, record] as const),
+    ),
+  );
+}
+
+export function createCache({ store, storage, getUser }: SyncContext): Cache {
+  let storedData = EMPTY_SERVER_DATA;
+  /** For each GET in flight, the writes that were acknowledged after it started. */
+  const openRefreshes = new Set<Acknowledgement[]>();
+
+  /** Shows `data`, then stores the records that differ from the stored ones. */
+  async function commit(data: ServerData): Promise<void> {
+    store.dispatch(serverDataChanged(data));
+    const changedTables = TABLE_NAMES.filter(name => data[name] !== storedData[name]);
+    const previous = listRecords(storedData, changedTables);
+    const next = listRecords(data, changedTables);
+    await storage.write(
+      CACHE_PREFIX,
+      Object.fromEntries([...next].filter(([key, record]) => previous.get(key) !== record)),
+      [...previous.keys()].filter(key => !next.has(key)),
+    );
+    storedData = data;
+  }
+
+  /** For data that can be fetched again: a full disk must not hide it. */
+  function commitBestEffort(data: ServerData): Promise<void> {
+    return commit(data).catch(() => undefined);
+  }
+
+  return {
+    async load(firstDate) {
+      const tables = await Promise.all(
+        TABLE_NAMES.map(async name => [name, await storage.readAll(`${CACHE_PREFIX}${name}/`)]),
+      );
+      storedData = Object.fromEntries(tables);
+      await commitBestEffort(pruneServerData(storedData, store.getState().sync.items, firstDate));
+    },
+
+    async refresh({ fetch, apply, onStored }) {
+      const laterWrites: Acknowledgement[] = [];
+      openRefreshes.add(laterWrites);
+      try {
+        const response = await fetch();
+        if (response === null) {
+          return;
+        }
+        await storage.runExclusive(async () => {
+          const { serverData: before, sync } = store.getState();
+          const merged = createNextState(before, draft => {
+            apply(draft, response);
+            keepJobsWithUnsentWork(draft, before, sync.items);
+            // The response may predate these writes, and must not undo them.
+            laterWrites.forEach(write => applyAcknowledgement(draft, write, getUser()));
+          });
+          const after = replaceEqualDeep(before, merged);
+          await commitBestEffort(after);
+          onStored?.({ before, after, isExact: laterWrites.length + sync.items.length === 0 });
+        });
+      } finally {
+        openRefreshes.delete(laterWrites);
+      }
+    },
+
+    acknowledge: acknowledgement =>
+      storage.runExclusive(() => {
+        openRefreshes.forEach(laterWrites => laterWrites.push(acknowledgement));
+        return commit(
+          createNextState(store.getState().serverData, draft =>
+            applyAcknowledgement(draft, acknowledgement, getUser()),
+          ),
+        );
+      }),
+  };
+}

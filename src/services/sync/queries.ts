@@ -1,0 +1,112 @@
+import { fetchJob, fetchReviewJobs } from '@services/job.service';
+import { fetchRoutes } from '@services/route.service';
+import { fetchTeam } from '@services/session.service';
+import { fetchYards } from '@services/yard.service';
+import type { VersionedResponse } from '@services/httpClient';
+import type { DateRange, Route, Yard } from '@typings/api';
+
+import type { Cache, Refresh } from './cache';
+import type { SyncContext } from './context';
+import { getPrefetchRange } from './rules/retention';
+import { findChangedDates } from './rules/routeChanges';
+import { isInRange, storeRoutes } from './rules/serverData';
+import type { ServerData } from './types';
+
+/** Options for react-query. The result goes into the cache, so the query's own data is null. */
+export interface CacheQuery {
+  queryKey: string[];
+  queryFn: () => Promise<null>;
+}
+
+export interface Queries {
+  getRoutesQuery(range: DateRange): CacheQuery;
+  getJobQuery(jobId: string): CacheQuery;
+  yardsQuery: CacheQuery;
+  teamQuery: CacheQuery;
+  reviewQuery: CacheQuery;
+}
+
+interface VersionedRefresh<Body> extends Pick<Refresh<Body>, 'apply' | 'onStored'> {
+  fetch(etag: string | undefined): Promise<VersionedResponse<Body> | null>;
+  /** The tables that the response fills. The ETag is void once anything else changes them. */
+  tableNames: (keyof ServerData)[];
+}
+
+export function createQueries(
+  { http: { api }, store, getUser, getToday }: SyncContext,
+  cache: Cache,
+  onRoutesChanged: (dates: string[]) => void,
+): Queries {
+  const versions = new Map<string, { etag: string | undefined; data: ServerData }>();
+
+  function createQuery<Response>(queryKey: string[], refresh: Refresh<Response>): CacheQuery {
+    return { queryKey, queryFn: () => cache.refresh(refresh).then(() => null) };
+  }
+
+  function createVersionedQuery<Body>(key: string[], refresh: VersionedRefresh<Body>): CacheQuery {
+    let etag: string | undefined;
+    return createQuery(key, {
+      async fetch() {
+        const version = versions.get(key.join());
+        const { serverData } = store.getState();
+        const isIntact = refresh.tableNames.every(name => version?.data[name] === serverData[name]);
+        const response = await refresh.fetch(isIntact ? version?.etag : undefined);
+        etag = response?.etag;
+        return response?.data ?? null;
+      },
+      apply: refresh.apply,
+      onStored(result) {
+        versions.set(key.join(), { etag: result.isExact ? etag : undefined, data: result.after });
+        refresh.onStored?.(result);
+      },
+    });
+  }
+
+  function getRoutesQuery(requested: DateRange): CacheQuery {
+    const prefetched = getPrefetchRange(getToday(), getUser().role);
+    const isCovered = isInRange(requested.from, prefetched) && isInRange(requested.to, prefetched);
+    const range = isCovered ? prefetched : requested;
+    return createVersionedQuery<{ items: Route[] }>(['routes', range.from, range.to], {
+      tableNames: ['routes', 'jobs'],
+      fetch: etag => fetchRoutes(api, range, etag),
+      apply: (draft, { items }) => storeRoutes(draft, range, items),
+      onStored: ({ before, after }) =>
+        onRoutesChanged(
+          findChangedDates(before, after, { mowerId: getUser().id, today: getToday() }),
+        ),
+    });
+  }
+
+  return {
+    getRoutesQuery,
+    getJobQuery: jobId =>
+      createQuery(['jobs', 'detail', jobId], {
+        fetch: () => fetchJob(api, jobId),
+        apply(draft, { events, ...job }) {
+          draft.jobs[jobId] = job;
+          draft.jobEvents[jobId] = events;
+        },
+      }),
+    yardsQuery: createVersionedQuery<{ items: Yard[] }>(['yards'], {
+      tableNames: ['yards'],
+      fetch: etag => fetchYards(api, etag),
+      apply(draft, { items }) {
+        draft.yards = Object.fromEntries(items.map(yard => [yard.id, yard]));
+        draft.lists.areYardsLoaded = true;
+      },
+    }),
+    teamQuery: createQuery(['team'], {
+      fetch: () => fetchTeam(api),
+      apply(draft, members) {
+        draft.lists.team = members;
+      },
+    }),
+    reviewQuery: createQuery(['review'], {
+      fetch: () => fetchReviewJobs(api),
+      apply(draft, jobs) {
+        jobs.forEach(job => (draft.jobs[job.id] = job));
+        draft.lists.reviewJobIds = jobs.map(job => job.id);
+      },
+    }),
+  };
+}
