@@ -17,7 +17,9 @@ export function usePhotoUri(photoId: string | null | undefined, size: PhotoSize)
   const { files } = useDevice();
   const { photoCache } = useSyncEngine();
   // The file moves when its upload is acknowledged.
-  const isQueued = useAppSelector(state => state.sync.items.some(item => item.entityId === photoId));
+  const isQueued = useAppSelector(state =>
+    state.sync.items.some(item => item.entityId === photoId),
+  );
 
   const { data, isLoading, error, refetch } = useQuery({
     queryKey: ['photoUri', photoId, size, isQueued],

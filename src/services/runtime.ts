@@ -58,7 +58,11 @@ export function createRuntime({
   const appStorage = openAppStorage(device.storage);
   const serverClock = createServerClock(device.clock, appStorage);
   const session = createSessionManager({
-    appStorage, device, i18n, queryClient, store,
+    appStorage,
+    device,
+    i18n,
+    queryClient,
+    store,
     createClient,
   });
   let cancelRestoreRetry: Unsubscribe | undefined;
@@ -89,7 +93,11 @@ export function createRuntime({
 
   return {
     anonymousClient: createClient(),
-    i18n, queryClient, session, store, start,
+    i18n,
+    queryClient,
+    session,
+    store,
+    start,
 
     async stop() {
       cancelRestoreRetry?.();

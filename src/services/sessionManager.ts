@@ -70,7 +70,9 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     const getSession = (): Session => (isCurrent() ? selectSession(store.getState()) : session);
     const engine = createSyncEngine(
       {
-        device, queryClient, store,
+        device,
+        queryClient,
+        store,
         http: createClient(credentials),
         storage: await openUserStorage(device.storage, session.user.id),
         getUser: () => getSession().user,

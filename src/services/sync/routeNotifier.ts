@@ -25,7 +25,11 @@ export function createRouteNotifier({ device, getToday }: SyncContext, i18n: i18
     if (date === getToday()) {
       return i18n.t('sync.notification.today');
     }
-    const { formatDate } = createFormatters({ language: i18n.language, timeZone: 'UTC', t: i18n.t });
+    const { formatDate } = createFormatters({
+      language: i18n.language,
+      timeZone: 'UTC',
+      t: i18n.t,
+    });
     return i18n.t('sync.notification.oneDay', { date: formatDate(date, 'long') });
   }
 

@@ -21,7 +21,8 @@ export const SCHEDULED_FIELDS = {
 } as const;
 
 export function createJobYard(yard: Yard): JobYard {
-  const { id, name, address, lat, lng, isPinConfirmed, radiusM, clientName, gateCode, notes } = yard;
+  const { id, name, address, lat, lng, isPinConfirmed, radiusM, clientName, gateCode, notes } =
+    yard;
   return { id, name, address, lat, lng, isPinConfirmed, radiusM, clientName, gateCode, notes };
 }
 

@@ -82,14 +82,26 @@ export function applyItem(data: ServerData, item: SyncItem, user: User): void {
         authorName: user.displayName,
       });
     case 'issue':
-      return appendOnce(job.issues, { id, ...item.payload, status: 'open', resolvedBy: null, resolvedAt: null });
+      return appendOnce(job.issues, {
+        id,
+        ...item.payload,
+        status: 'open',
+        resolvedBy: null,
+        resolvedAt: null,
+      });
     case 'verification':
       job.verifiedAt ??= item.createdAt;
       return;
     case 'resolution':
       return job.issues
         .filter(issue => issue.id === id)
-        .forEach(issue => Object.assign(issue, { status: 'resolved', resolvedBy: user.id, resolvedAt: item.createdAt }));
+        .forEach(issue =>
+          Object.assign(issue, {
+            status: 'resolved',
+            resolvedBy: user.id,
+            resolvedAt: item.createdAt,
+          }),
+        );
   }
 }
 
