@@ -21,7 +21,8 @@ Record = TypeVar("Record", Note, Issue)
 async def insert_if_absent(
     session: AsyncSession, model: type[Record], *, caller: Caller, job: Job, columns: dict[str, Any]
 ) -> Record:
-    record = await session.scalar(insert(model).values(columns).on_conflict_do_nothing().returning(model))
+    statement = insert(model).values(columns).on_conflict_do_nothing().returning(model)
+    record: Record | None = await session.scalar(statement)
     if record is not None:
         await restore_if_removed(session, caller=caller, job=job)
         return record

@@ -53,7 +53,7 @@ async def store_photo(
 
     # The insert claims the id first, so the files of another job's photo are never overwritten.
     storage_key = f"{job.org_id}/{job.date}/{upload.id}.jpg"
-    photo = await session.scalar(
+    photo: Photo | None = await session.scalar(
         insert(Photo)
         .values(storage_key=storage_key, **upload.model_dump(exclude={"file"}))
         .on_conflict_do_nothing()
@@ -90,6 +90,6 @@ async def is_previous_after_photo(
 ) -> bool:
     """Return whether an unfinished job of `caller` shows the photo as the yard's previous visit."""
     statement = select(Job.id).where(
-        Job.mower_id == caller.id, Job.yard_id == yard_id, IS_UNFINISHED, photo_id == PREVIOUS_AFTER_PHOTO_ID
+        Job.mower_id == caller.id, Job.yard_id == yard_id, IS_UNFINISHED, PREVIOUS_AFTER_PHOTO_ID.in_([photo_id])
     )
     return await session.scalar(statement.limit(1)) is not None
