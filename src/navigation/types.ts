@@ -4,6 +4,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Photo } from '@typings/api';
 import type { IsoDate } from '@utils/dates';
 
+/** An issue report that was interrupted when Android killed the app behind the camera. */
+export type IssueDraft = { type?: string; text?: string; photo?: Pick<Photo, 'id' | 'takenAt'> };
+
 export type AdminTabParamList = {
   AdminHome: { date?: IsoDate } | undefined;
   Yards: undefined;
@@ -37,11 +40,7 @@ export type RootStackParamList = {
 
   MowerTabs: NavigatorScreenParams<MowerTabParamList> | undefined;
 
-  Job: {
-    jobId: string;
-    /** An issue report that was interrupted when Android killed the app behind the camera. */
-    issueDraft?: { type?: string; text?: string; photo?: Pick<Photo, 'id' | 'takenAt'> };
-  };
+  Job: { jobId: string; issueDraft?: IssueDraft };
   PhotoViewer: { photos: Pick<Photo, 'id' | 'kind' | 'takenAt'>[]; initialIndex: number };
   Sync: undefined;
 };

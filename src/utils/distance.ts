@@ -24,3 +24,10 @@ export function toCoordinates(point: {
   const { lat, lng } = point;
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }
+
+type Pin = { lat: number | null; lng: number | null; isPinConfirmed: boolean };
+
+/** Returns null for an unconfirmed pin, which can be a postal code's centroid. */
+export function getConfirmedPin(yard: Pin): Coordinates | null {
+  return yard.isPinConfirmed ? toCoordinates(yard) : null;
+}

@@ -117,3 +117,12 @@ export function getInitials(displayName: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Formats a running timer as `m:ss`, or `h:mm:ss` from one hour on. Negative input gives `0:00`. */
+export function formatElapsedTime(elapsedMs: number): string {
+  const totalSeconds = Math.max(0, Math.floor(elapsedMs / 1000));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60);
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}

@@ -14,7 +14,9 @@ type GradientHeaderProps = {
   titleVariant?: 'title' | 'display';
   /** A row above the title. */
   toolbar?: ReactNode;
-  /** Controls beside the title. */
+  /** A control before the title. */
+  leading?: ReactNode;
+  /** Controls after the title. */
   actions?: ReactNode;
   children?: ReactNode;
   /** A raised card that overlaps the lower edge. */
@@ -30,6 +32,7 @@ export function GradientHeader({
   subtitle,
   titleVariant = 'title',
   toolbar,
+  leading,
   actions,
   children,
   summary,
@@ -42,6 +45,7 @@ export function GradientHeader({
       <View style={[styles.header, { paddingTop, paddingBottom }]}>
         {toolbar ? <Row justify="space-between">{toolbar}</Row> : null}
         <Row gap="sm">
+{leading}
           <Column gap="xxs" isFlexible>
             <AppText variant="label" color="accentOnDark" numberOfLines={2}>
               {eyebrow}

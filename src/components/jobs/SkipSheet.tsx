@@ -12,7 +12,7 @@ import { useValidatedForm } from '@hooks/useValidatedForm';
 import { useWrites } from '@hooks/useWrites';
 import type { Job } from '@typings/api';
 import { getStreetLine } from '@utils/format';
-import { MAX_JOB_TEXT_LENGTH } from '@utils/jobRules';
+import { createJobTextSchema } from '@utils/jobRules';
 
 type SkipSheetProps = { job: Job; onClose: () => void; onSkipped: () => void };
 
@@ -25,12 +25,7 @@ export function SkipSheet({ job, onClose, onSkipped }: SkipSheetProps): JSX.Elem
   const form = useValidatedForm({
     initialValues: { reason: '' },
     schema: v.object({
-      reason: v.pipe(
-        v.string(),
-        v.trim(),
-        v.nonEmpty(t('job.skip.reasonRequired')),
-        v.maxLength(MAX_JOB_TEXT_LENGTH, t('job.textTooLong', { max: MAX_JOB_TEXT_LENGTH })),
-      ),
+      reason: v.pipe(createJobTextSchema(t), v.nonEmpty(t('job.skip.reasonRequired'))),
     }),
     async onSubmit({ reason }) {
       await skipJob(job.id, reason);

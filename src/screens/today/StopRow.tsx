@@ -1,0 +1,39 @@
+import type { JSX } from 'react';
+
+import { JobStatusTag } from '@components/jobs/JobStatusTag';
+import { StopNumber } from '@components/jobs/StopNumber';
+import { ListItem } from '@components/lists/ListItem';
+import { useFormatters } from '@hooks/useFormatters';
+import type { Job } from '@typings/api';
+import { getMinutesBetween } from '@utils/dates';
+import { getStreetLine, joinDetails } from '@utils/format';
+
+type StopRowProps = { job: Job; isCurrent: boolean; onOpenJob: (jobId: string) => void };
+
+export function StopRow({ job, isCurrent, onOpenJob }: StopRowProps): JSX.Element {
+  const { formatMinutes } = useFormatters();
+  const minutes = getMinutesBetween(job.startedAt, job.completedAt);
+  const openVariant = isCurrent ? 'current' : 'regular';
+  return (
+    <ListItem
+      testID="stop-row"
+      title={getStreetLine(job.yard.address)}
+      subtitle={joinDetails(
+        job.yard.name,
+        minutes !== null && formatMinutes(minutes),
+        job.status === 'skipped' && job.skipReason,
+      )}
+      leading={
+        <StopNumber
+          sequence={job.sequence}
+          variant={job.status === 'completed' ? 'completed' : openVariant}
+        />
+      }
+      trailing={
+        <JobStatusTag status={isCurrent && job.status === 'scheduled' ? 'next' : job.status} />
+      }
+      isHighlighted={isCurrent}
+      onPress={() => onOpenJob(job.id)}
+    />
+  );
+}
