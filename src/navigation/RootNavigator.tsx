@@ -7,6 +7,7 @@ import { LaunchScreen } from '@screens/LaunchScreen';
 import { colors } from '@theme/colors';
 
 import { IncomingLinks } from './IncomingLinks';
+import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 import { SessionNavigation } from './SessionNavigation';
 
@@ -25,6 +26,7 @@ export function RootNavigator(): JSX.Element {
   }
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={THEME}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}

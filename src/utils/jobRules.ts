@@ -24,7 +24,10 @@ export function canAddPhoto(photos: Photos, kind: PhotoKind): boolean {
 }
 
 /** Returns the first photo kind that `step` requires and `photos` lacks. */
-export function findMissingPhotoKind(photos: Photos, step: ProofStep): RequiredPhotoKind | undefined {
+export function findMissingPhotoKind(
+  photos: Photos,
+  step: ProofStep,
+): RequiredPhotoKind | undefined {
   return listMissingKinds(photos).find(kind => step === 'complete' || kind === 'before');
 }
 

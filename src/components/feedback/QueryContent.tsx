@@ -1,5 +1,7 @@
 import type { JSX, ReactNode } from 'react';
 
+import { getErrorCode } from '@services/apiError';
+
 import { ErrorState } from './ErrorState';
 import { RefreshErrorStrip } from './RefreshErrorStrip';
 import { ListSkeleton } from './Skeleton';
@@ -21,7 +23,10 @@ export function QueryContent<Data>({
   }
   return (
     <>
-      {error ? <RefreshErrorStrip onRetry={refetch} /> : null}
+      {/* The sync banner already reports a missing connection. */}
+      {error && getErrorCode(error) !== 'no_connection' ? (
+        <RefreshErrorStrip onRetry={refetch} />
+      ) : null}
       {children(data)}
     </>
   );

@@ -45,7 +45,7 @@ export function GradientHeader({
       <View style={[styles.header, { paddingTop, paddingBottom }]}>
         {toolbar ? <Row justify="space-between">{toolbar}</Row> : null}
         <Row gap="sm">
-{leading}
+          {leading}
           <Column gap="xxs" isFlexible>
             <AppText variant="label" color="accentOnDark" numberOfLines={2}>
               {eyebrow}

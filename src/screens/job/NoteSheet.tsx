@@ -35,7 +35,9 @@ export function NoteSheet({ job, onClose }: NoteSheetProps): JSX.Element {
       subtitle={getStreetLine(job.yard.address)}
       onClose={onClose}
       hasUnsavedChanges={form.isDirty}
-      footer={<Button label={t('job.note.save')} isBusy={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button label={t('job.note.save')} isBusy={form.isSubmitting} onPress={form.submit} />
+      }
     >
       <FormError message={form.submitError} />
       <FormInput

@@ -7,10 +7,7 @@ import { ConfirmModal } from '@components/overlays/ConfirmModal';
 import { useDevice } from '@hooks/useDevice';
 
 export type PermissionProblem =
-  | 'location_denied'
-  | 'location_approximate'
-  | 'location_off'
-  | 'camera_denied';
+  'location_denied' | 'location_approximate' | 'location_off' | 'camera_denied';
 
 type PermissionModalProps = { problem: PermissionProblem; onClose: () => void };
 
@@ -20,7 +17,9 @@ export function PermissionModal({ problem, onClose }: PermissionModalProps): JSX
 
   function openSettings(): void {
     onClose();
-    void (problem === 'location_off' ? launcher.openLocationSettings() : launcher.openAppSettings());
+    void (problem === 'location_off'
+      ? launcher.openLocationSettings()
+      : launcher.openAppSettings());
   }
 
   return (

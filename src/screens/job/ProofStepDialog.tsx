@@ -55,7 +55,10 @@ export function ProofStepDialog({ proofStep }: ProofStepDialogProps): JSX.Elemen
       onCancel={dismiss}
     >
       <Column gap="sm">
-        <ProgressBar label={t('job.gps.title')} fraction={Math.min(1, elapsedMs / FIX_TIMEOUT_MS)} />
+        <ProgressBar
+          label={t('job.gps.title')}
+          fraction={Math.min(1, elapsedMs / FIX_TIMEOUT_MS)}
+        />
         <AppText variant="metaStrong" align="center">
           {accuracyM === null
             ? t('job.gps.searching')

@@ -7,7 +7,8 @@ import { useDevice } from '@hooks/useDevice';
 import { useRunningJob } from '@hooks/useRunningJob';
 import { useSnackbar } from '@hooks/useSnackbar';
 import { useWrites } from '@hooks/useWrites';
-import { waitForBestFix, type FixProgress, type ProofFix } from '@services/capture/bestFix';
+import { waitForBestFix, type FixProgress } from '@services/capture/bestFix';
+import type { LocationFix } from '@services/device/types';
 import type { Job } from '@typings/api';
 import { getStreetLine } from '@utils/format';
 import { findMissingPhotoKind } from '@utils/jobRules';
@@ -50,7 +51,7 @@ export function useProofStep(job: Job): ProofStepControl {
 
   useEffect(() => () => fixController.current?.abort(), []);
 
-  async function saveStep(fix: ProofFix | null): Promise<void> {
+  async function saveStep(fix: LocationFix | null): Promise<void> {
     setPrompt(null);
     if (step === 'start') {
       await startJob(job.id, fix);

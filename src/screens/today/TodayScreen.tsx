@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Sun from 'lucide-react-native/icons/sun';
-import { useState, type JSX } from 'react';
+import { useEffect, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/buttons/Button';
@@ -34,9 +34,13 @@ export function TodayScreen(): JSX.Element {
   const navigation = useNavigation();
   const isPushed = useRoute().name === 'MyRoute';
   const { formatDate } = useFormatters();
-  const { MapView } = useDevice();
+  const { MapView, permissions } = useDevice();
   const { query, date, isToday, jobs, currentJob, upcomingRoutes, selectDate } = useMowerDay();
   const [view, setView] = useState<'list' | 'map'>('list');
+
+  useEffect(() => {
+    void permissions.requestNotifications();
+  }, [permissions]);
 
   const counts = countJobs(jobs);
   const hasJobs = jobs.length > 0;

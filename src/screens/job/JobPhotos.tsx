@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@components/common/AppText';
+import { SectionHeading } from '@components/common/SectionHeading';
+import { FormError } from '@components/feedback/FormError';
+import { Grid } from '@components/layout/Grid';
+import { PhotoTile } from '@components/proof/PhotoTile';
+import { useAsyncAction } from '@hooks/useAsyncAction';
+import { useSnackbar } from '@hooks/useSnackbar';
+import { useWrites } from '@hooks/useWrites';
+import type { Job } from '@typings/api';
+import { sortPhotos } from '@utils/comparedPhotos';
+import { canAddPhoto, findMissingPhotoKind, MAX_PHOTO_COUNT } from '@utils/jobRules';
+import { isJobOpen } from '@utils/routeProgress';
+
+import { CaptureTile } from './CaptureTile';
+import { LastVisitTile } from './LastVisitTile';
+import { useCamera } from './useCamera';
+
+export function JobPhotos({ job }: { job: Job }): JSX.Element | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const camera = useCamera();
+  const { addPhoto } = useWrites();
+
+  const photos = sortPhotos(job.photos);
+  const isOpen = isJobOpen(job);
+  const isScheduled = job.status === 'scheduled';
+  const missingKind = findMissingPhotoKind(photos, isScheduled ? 'start' : 'complete');
+  const kind = missingKind ?? (isScheduled ? 'before' : 'after');
+
+  const capture = useAsyncAction(async () => {
+    showSnackbar(null);
+    const photo = await camera.takePhoto({ jobId: job.id, kind });
+    if (photo) {
+      await addPhoto(photo);
+    }
+  });
+
+  if (!isOpen && photos.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeading
+        title={t('job.photos.title')}
+        count={t('job.photos.count', { count: photos.length, max: MAX_PHOTO_COUNT })}
+      />
+      <FormError message={camera.errorMessage} />
+      <Grid>
+        {isScheduled && photos.length === 0 && job.previousAfterPhotoId && (
+          <LastVisitTile photoId={job.previousAfterPhotoId} />
+        )}
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
+          />
+        ))}
+        {isOpen && canAddPhoto(photos, kind) && (
+          <CaptureTile
+            label={t(missingKind ? `job.photos.take.${missingKind}` : 'job.photos.addAnother')}
+            isRequired={missingKind !== undefined}
+            isBusy={capture.isRunning}
+            onPress={capture.run}
+          />
+        )}
+      </Grid>
+      {isOpen && !canAddPhoto(photos, kind) && (
+        <AppText variant="meta" color="textSecondary">
+          {t('job.photos.noSlotLeft')}
+        </AppText>
+      )}
+      {camera.permissionModal}
+    </>
+  );
+}
