@@ -19,5 +19,8 @@ export function getLaunchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error('Chromium was not found on PATH. Set CHROMIUM_PATH to its executable.');
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic', '--disable-lcd-text'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--disable-lcd-text', '--font-render-hinting=none'],
+  };
 }
