@@ -10,7 +10,7 @@ export function getAbsolutePath(path: FilePath): string {
 }
 
 export function getFileUri(path: FilePath): string {
-  return `file://${encodeURI(getAbsolutePath(path))}`;
+  return `file://${getAbsolutePath(path).split('/').map(encodeURIComponent).join('/')}`;
 }
 
 export function getPathFromUri(fileUri: string): string {

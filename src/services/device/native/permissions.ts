@@ -22,11 +22,12 @@ const STATUSES: Record<LibraryStatus, PermissionStatus> = {
 };
 
 async function requestAndroidLocation(): Promise<LocationPermissionStatus> {
-  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
+  const fine = PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION;
+  const coarse = PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION;
   // Android 12 and later ignore a request for fine location alone.
-  const statuses = await requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
-  const fineStatus = STATUSES[statuses[ACCESS_FINE_LOCATION]];
-  const isCoarseGranted = statuses[ACCESS_COARSE_LOCATION] === 'granted';
+  const statuses = await requestMultiple([fine, coarse]);
+  const fineStatus = STATUSES[statuses[fine]];
+  const isCoarseGranted = statuses[coarse] === 'granted';
   return fineStatus !== 'granted' && isCoarseGranted ? 'approximate' : fineStatus;
 }
 
