@@ -39,7 +39,7 @@ async def calculate_totals(session: AsyncSession, jobs: Subquery) -> ReportTotal
 
 async def count_days(session: AsyncSession, jobs: Subquery, dates: list[dt.date]) -> list[ReportDay]:
     statement = select(jobs.c.date, func.count()).where(jobs.c.status == "completed").group_by(jobs.c.date)
-    counts = dict((await session.execute(statement)).all())
+    counts: dict[dt.date, int] = dict((await session.execute(statement)).all())
     return [ReportDay(date=date, completed_count=counts.get(date, 0)) for date in dates]
 
 
