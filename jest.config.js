@@ -4,6 +4,7 @@ const transformedPackages = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
+  '@sentry',
   '@shopify/flash-list',
   'immer',
   'lucide-react-native',

@@ -40,10 +40,8 @@ export const test = base.extend<Fixtures & PhoneOptions>({
   fontScale: [1, { option: true }],
 
   // Playwright requires a destructuring pattern as the first parameter.
-  // eslint-disable-next-line no-empty-pattern
   company: async ({}, provide) => provide(await Company.create()),
 
-  // eslint-disable-next-line no-empty-pattern
   consoleProblems: async ({}, provide) => {
     const problems: string[] = [];
     await provide(problems);
