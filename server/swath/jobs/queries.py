@@ -88,7 +88,7 @@ async def fetch_jobs(
 ) -> list[schemas.Job]:
     connection = await session.connection()
     rows = await connection.execute(statement, {"ids": ids})
-    jobs = JOB_LIST_ADAPTER.validate_python([row._asdict() for row in rows], by_alias=False)
+    jobs = JOB_LIST_ADAPTER.validate_python([row._asdict() for row in rows], by_alias=False, by_name=True)
     if not caller.is_admin:
         hide_expired_gate_codes(jobs, caller=caller)
     return jobs

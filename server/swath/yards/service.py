@@ -42,7 +42,7 @@ async def load_yards(
     if yard_id is not None:
         statement = statement.where(Yard.id == yard_id)
     rows = await session.execute(statement)
-    return YARD_LIST_ADAPTER.validate_python([row._asdict() for row in rows], by_alias=False)
+    return YARD_LIST_ADAPTER.validate_python([row._asdict() for row in rows], by_alias=False, by_name=True)
 
 
 async def save_yard(
