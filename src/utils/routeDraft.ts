@@ -33,6 +33,15 @@ export function isStopUnstarted(stop: Stop): boolean {
   return stop.job === null || stop.job.status === 'scheduled';
 }
 
+export function getStopYardIds(stops: Stop[]): string[] {
+  return stops.map(stop => stop.yardId);
+}
+
+/** Returns the saved jobs of `stops` that can move to another route. */
+export function getMovableJobs(stops: Stop[]): Job[] {
+  return stops.flatMap(stop => (stop.job?.status === 'scheduled' ? [stop.job] : []));
+}
+
 /** Applies `draft` to the saved `jobs`. A job that was started meanwhile cannot be removed. */
 export function getStops(jobs: Job[], draft: RouteDraft, yardsById: Map<string, Yard>): Stop[] {
   const savedStops = jobs

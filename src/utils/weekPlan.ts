@@ -3,7 +3,7 @@ import type { RouteChange } from '@utils/moveJobs';
 import { findRoute, getYardIds, MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
 import { getDueDateInWeek } from '@utils/schedules';
 
-export type PlannedRoute = RouteChange & { addedYards: Yard[] };
+export type PlannedRoute = Omit<RouteChange, 'removedYardIds'> & { addedYards: Yard[] };
 
 export type OmissionReason = 'inactive_mower' | 'date_passed' | 'route_full';
 
@@ -49,7 +49,6 @@ export function planWeek(input: {
       mowerId,
       date,
       yardIds: getYardIds(findRoute(weekRoutes, mowerId, date)),
-      removedYardIds: [],
       addedYards: [],
     };
 
@@ -70,4 +69,29 @@ export function planWeek(input: {
 
   const routes = [...routesByKey.values()].sort((a, b) => a.date.localeCompare(b.date));
   return { routes, omittedYards, alreadyPlannedCount };
+}
+
+export function countAddedStops(routes: PlannedRoute[]): number {
+  return routes.reduce((sum, route) => sum + route.addedYards.length, 0);
+}
+
+/** Returns the route writes that create the planned jobs, and those that remove them again. */
+export function getPlanChanges(routes: PlannedRoute[]): {
+  changes: RouteChange[];
+  undoChanges: RouteChange[];
+} {
+  return {
+    changes: routes.map(({ mowerId, date, yardIds }) => ({
+      mowerId,
+      date,
+      yardIds,
+      removedYardIds: [],
+    })),
+    undoChanges: routes.map(({ mowerId, date, addedYards }) => ({
+      mowerId,
+      date,
+      yardIds: [],
+      removedYardIds: addedYards.map(yard => yard.id),
+    })),
+  };
 }

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
+import RouteIcon from 'lucide-react-native/icons/route';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@components/common/Card';
+import { SectionHeading } from '@components/common/SectionHeading';
+import { EmptyState } from '@components/feedback/EmptyState';
+import { QueryContent } from '@components/feedback/QueryContent';
+import { ListGroup } from '@components/lists/ListGroup';
+import { ListItem } from '@components/lists/ListItem';
+import type { useRoutes } from '@hooks/useRoutes';
+import { useTeam } from '@hooks/useTeam';
+import type { IsoDate } from '@utils/dates';
+
+import { RouteCard } from './RouteCard';
+import { RouteCardsSkeleton } from './RouteCardsSkeleton';
+
+type DayRoutesProps = {
+  date: IsoDate;
+  query: ReturnType<typeof useRoutes>;
+  isSettingUp: boolean;
+  onNewRoute: () => void;
+};
+
+export function DayRoutes({ date, query, isSettingUp, onNewRoute }: DayRoutesProps): JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: team } = useTeam();
+  // A route whose jobs were all moved or removed still exists on the server.
+  const routes = query.data?.filter(route => route.jobs.length > 0) ?? [];
+
+  return (
+    <>
+      <SectionHeading
+        title={t('home.routes')}
+        count={routes.length || undefined}
+        action={{ label: t('home.newRoute.title'), icon: Plus, onPress: onNewRoute }}
+      />
+      <QueryContent query={query} skeleton={<RouteCardsSkeleton />}>
+        {() =>
+          routes.length === 0 ? (
+            <Card>
+              <EmptyState
+                isCompact
+                icon={RouteIcon}
+                title={t('home.empty.title')}
+                message={t(isSettingUp ? 'home.empty.setupMessage' : 'home.empty.message')}
+              />
+            </Card>
+          ) : (
+            routes.map(route => (
+              <RouteCard
+                key={route.id}
+                route={route}
+                member={team?.find(member => member.id === route.mowerId)}
+              />
+            ))
+          )
+        }
+      </QueryContent>
+      <ListGroup>
+        <ListItem
+          icon={CalendarRange}
+          title={t('plan.week.title')}
+          subtitle={t('home.planWeekHint')}
+          onPress={() => navigation.navigate('PlanWeek', { date })}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@components/common/AppText';
+import { Card } from '@components/common/Card';
+import { Icon } from '@components/common/Icon';
+import { Column, Row } from '@components/layout/Stack';
+import { useReviewJobs } from '@hooks/useReviewJobs';
+import { useToday } from '@hooks/useToday';
+import { colors } from '@theme/colors';
+import { radii } from '@theme/metrics';
+import { joinDetails } from '@utils/format';
+import { countJobs, isJobOpen } from '@utils/routeProgress';
+
+export function ReviewBanner(): JSX.Element | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { data: jobs = [] } = useReviewJobs();
+  if (jobs.length === 0) {
+    return null;
+  }
+
+  const issueCount = jobs
+    .flatMap(job => job.issues)
+    .filter(issue => issue.status === 'open').length;
+  const flaggedCount = countJobs(jobs).flagged;
+  const overdueCount = jobs.filter(job => job.date < today && isJobOpen(job)).length;
+
+  return (
+    <Card variant="accent" onPress={() => navigation.navigate('NeedsReview')}>
+      <Row>
+        <View style={styles.badge}>
+          <Icon icon={TriangleAlert} color="textOnDark" />
+        </View>
+        <Column gap="none" isFlexible>
+          <AppText variant="row" color="primaryDark">
+            {t('home.review.title', { count: jobs.length })}
+          </AppText>
+          <AppText variant="meta" color="primaryDark">
+            {joinDetails(
+              issueCount > 0 && t('home.review.issues', { count: issueCount }),
+              flaggedCount > 0 && t('home.flagged', { count: flaggedCount }),
+              overdueCount > 0 && t('home.review.overdue', { count: overdueCount }),
+            )}
+          </AppText>
+        </Column>
+        <Icon icon={ChevronRight} color="primaryDark" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.primary },
+});

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import { useActiveMembers } from '@hooks/useActiveMembers';
+import { useRoutes } from '@hooks/useRoutes';
+import { useToday } from '@hooks/useToday';
+import { useYards } from '@hooks/useYards';
+import { getWeekRange, type IsoDate } from '@utils/dates';
+import { planWeek, type WeekPlan } from '@utils/weekPlan';
+
+type WeekPlanQuery = { data: WeekPlan | undefined; error: unknown; refetch: () => unknown };
+
+/** There is no plan until all seven days are cached, since an unknown day may hold a yard's job. */
+export function useWeekPlan(weekStart: IsoDate): WeekPlanQuery {
+  const today = useToday();
+  const yards = useYards();
+  const members = useActiveMembers();
+  const routes = useRoutes(weekStart, getWeekRange(weekStart).to);
+
+  const data = useMemo(
+    () =>
+      yards.data &&
+      members.data &&
+      routes.data &&
+      planWeek({
+        weekStart,
+        today,
+        yards: yards.data,
+        weekRoutes: routes.data,
+        activeMowerIds: members.data.map(member => member.id),
+      }),
+    [weekStart, today, yards.data, members.data, routes.data],
+  );
+
+  return {
+    data,
+    error: routes.error ?? yards.error ?? members.error,
+    refetch: () => Promise.all([routes.refetch(), yards.refetch(), members.refetch()]),
+  };
+}

@@ -1,0 +1,104 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
+import RouteIcon from 'lucide-react-native/icons/route';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { Button } from '@components/buttons/Button';
+import { SectionHeading } from '@components/common/SectionHeading';
+import { Callout } from '@components/feedback/Callout';
+import { EmptyState } from '@components/feedback/EmptyState';
+import { RefreshErrorStrip } from '@components/feedback/RefreshErrorStrip';
+import { ListSkeleton, Skeleton } from '@components/feedback/Skeleton';
+import { spacing } from '@theme/metrics';
+import type { Stop } from '@utils/routeDraft';
+
+import { RouteMapCard } from './RouteMapCard';
+import { StopList } from './StopList';
+import type { RouteDraftState } from './useRouteDraft';
+
+type RouteContentProps = {
+  draft: RouteDraftState;
+  isMowerDeactivated: boolean;
+  onAddYards: () => void;
+  onOpenStopMenu: (stop: Stop) => void;
+};
+
+const MAP_CARD_HEIGHT = 222;
+
+export function RouteContent({
+  draft,
+  isMowerDeactivated,
+  onAddYards,
+  onOpenStopMenu,
+}: RouteContentProps): JSX.Element {
+  const { t } = useTranslation();
+  // The stop list scrolls this view while a stop is dragged near its edge.
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const { stops, setOrder, routesQuery } = draft;
+  const { data: routes, error, isLoading, refetch } = routesQuery;
+  const addAction = { label: t('route.addYards'), icon: Plus, onPress: onAddYards };
+
+  return (
+    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      {routes && error ? <RefreshErrorStrip onRetry={refetch} /> : null}
+      {!routes && !isLoading && (
+        <Callout
+          icon={CloudOff}
+          tone="neutral"
+          title={t('plan.dayNotLoaded')}
+          message={t('route.notLoaded')}
+        />
+      )}
+      {isMowerDeactivated && (
+        <Callout
+          icon={UserX}
+          tone="accent"
+          title={t('route.deactivated.title')}
+          message={t('route.deactivated.message')}
+        />
+      )}
+      {stops.length === 0 && isLoading && (
+        <>
+          <Skeleton height={MAP_CARD_HEIGHT} />
+          <SectionHeading title={t('route.stops')} />
+          <ListSkeleton />
+        </>
+      )}
+      {stops.length === 0 && !isLoading && (
+        <EmptyState
+          icon={RouteIcon}
+          title={t('route.empty.title')}
+          message={t('route.empty.message')}
+        >
+          {!isMowerDeactivated && (
+            <Button {...addAction} variant={draft.hasUnsavedChanges ? 'secondary' : 'primary'} />
+          )}
+        </EmptyState>
+      )}
+      {stops.length > 0 && (
+        <>
+          <RouteMapCard stops={stops} onReorder={setOrder} />
+          <SectionHeading
+            title={t('route.stops')}
+            count={stops.length}
+            action={isMowerDeactivated ? undefined : addAction}
+          />
+          <StopList
+            stops={stops}
+            scrollRef={scrollRef}
+            onReorder={setOrder}
+            onOpenMenu={onOpenStopMenu}
+          />
+        </>
+      )}
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.card },
+});
