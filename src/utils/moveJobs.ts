@@ -1,12 +1,7 @@
-import type { Job, Route } from '@typings/api';
+import type { Job, Route, RouteWrite } from '@typings/api';
 import { findRoute, getYardIds, MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
 
-export type RouteChange = {
-  mowerId: string;
-  date: string;
-  yardIds: string[];
-  removedYardIds: string[];
-};
+export type RouteChange = Pick<RouteWrite, 'mowerId' | 'date' | 'yardIds' | 'removedYardIds'>;
 
 /** A null field keeps each job's own value. */
 export type MoveTarget = { mowerId: string | null; date: string | null };

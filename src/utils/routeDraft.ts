@@ -6,7 +6,7 @@ export const MAX_STOPS_PER_ROUTE = 100;
  * Unsaved edits, held apart from the saved route so that a route that loads or changes during the
  * edit is combined with them instead of overwritten.
  */
-export type RouteDraft = {
+export type EditorDraft = {
   addedYardIds: string[];
   removedYardIds: string[];
   /** Stops that are not listed follow the listed ones. */
@@ -19,7 +19,11 @@ export type Stop = Pick<Yard, 'name' | 'address' | 'lat' | 'lng'> & {
   job: Job | null;
 };
 
-export const EMPTY_DRAFT: RouteDraft = { addedYardIds: [], removedYardIds: [], orderedYardIds: [] };
+export const EMPTY_DRAFT: EditorDraft = {
+  addedYardIds: [],
+  removedYardIds: [],
+  orderedYardIds: [],
+};
 
 export function getYardIds(route: Route | undefined): string[] {
   return route?.jobs.map(job => job.yardId) ?? [];
@@ -43,7 +47,7 @@ export function getMovableJobs(stops: Stop[]): Job[] {
 }
 
 /** Applies `draft` to the saved `jobs`. A job that was started meanwhile cannot be removed. */
-export function getStops(jobs: Job[], draft: RouteDraft, yardsById: Map<string, Yard>): Stop[] {
+export function getStops(jobs: Job[], draft: EditorDraft, yardsById: Map<string, Yard>): Stop[] {
   const savedStops = jobs
     .filter(job => job.status !== 'scheduled' || !draft.removedYardIds.includes(job.yardId))
     .map(job => createStop(job.yardId, job.yard, job));
@@ -70,7 +74,7 @@ export function hasChanges(jobs: Job[], stops: Stop[]): boolean {
   );
 }
 
-export function addYards(draft: RouteDraft, yardIds: string[]): RouteDraft {
+export function addYards(draft: EditorDraft, yardIds: string[]): EditorDraft {
   return {
     ...draft,
     addedYardIds: [...new Set([...draft.addedYardIds, ...yardIds])],
@@ -78,7 +82,7 @@ export function addYards(draft: RouteDraft, yardIds: string[]): RouteDraft {
   };
 }
 
-export function removeYards(draft: RouteDraft, yardIds: string[]): RouteDraft {
+export function removeYards(draft: EditorDraft, yardIds: string[]): EditorDraft {
   const isKept = (yardId: string): boolean => !yardIds.includes(yardId);
   return {
     addedYardIds: draft.addedYardIds.filter(isKept),

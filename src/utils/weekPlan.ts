@@ -1,4 +1,5 @@
-import type { Route, Yard } from '@typings/api';
+import type { DateRange, Route, Yard } from '@typings/api';
+import { DAYS_PER_WEEK, getWeekStart, shiftDate, type IsoDate } from '@utils/dates';
 import type { RouteChange } from '@utils/moveJobs';
 import { findRoute, getYardIds, MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
 import { getDueDateInWeek } from '@utils/schedules';
@@ -15,6 +16,12 @@ export type WeekPlan = {
   /** Yards that are due and already have a job that week. */
   alreadyPlannedCount: number;
 };
+
+/** Returns the Sunday and the Saturday of the week that contains `date`. */
+export function getWeekRange(date: IsoDate): DateRange {
+  const from = getWeekStart(date);
+  return { from, to: shiftDate(from, DAYS_PER_WEEK - 1) };
+}
 
 /** Returns a yard's index in its usual stop order; yards without one sort last. */
 export function getUsualSequence(yard: Yard): number {

@@ -8,8 +8,9 @@ import { useFormatters } from '@hooks/useFormatters';
 import { colors } from '@theme/colors';
 import { radii, sizes, spacing } from '@theme/metrics';
 import { COMPACT_FONT_SCALE } from '@theme/typography';
-import { getWeekRange, listDates, type IsoDate } from '@utils/dates';
+import { listDates, type IsoDate } from '@utils/dates';
 import { capitalizeText, joinDetails } from '@utils/format';
+import { getWeekRange } from '@utils/weekPlan';
 
 type WeekStripProps = { selectedDate: IsoDate; today: IsoDate; onSelect: (date: IsoDate) => void };
 

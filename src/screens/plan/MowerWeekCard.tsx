@@ -11,9 +11,9 @@ import { useFormatters } from '@hooks/useFormatters';
 import { colors } from '@theme/colors';
 import { radii, sizes, spacing } from '@theme/metrics';
 import { COMPACT_FONT_SCALE } from '@theme/typography';
-import { getWeekRange, listDates, type IsoDate } from '@utils/dates';
+import { listDates, type IsoDate } from '@utils/dates';
 import { capitalizeText, joinDetails, UNKNOWN_VALUE } from '@utils/format';
-import { countAddedStops, type PlannedRoute } from '@utils/weekPlan';
+import { getWeekRange, countAddedStops, type PlannedRoute } from '@utils/weekPlan';
 
 import { PlannedRouteSheet } from './PlannedRouteSheet';
 

@@ -16,14 +16,8 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useToday } from '@hooks/useToday';
 import { useUndoableRouteChanges } from '@hooks/useUndoableRouteChanges';
 import type { ScreenProps } from '@navigation/types';
-import {
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  getWeekRange,
-  getWeekStart,
-  shiftDate,
-} from '@utils/dates';
-import { countAddedStops, getPlanChanges } from '@utils/weekPlan';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekStart, shiftDate } from '@utils/dates';
+import { getWeekRange, countAddedStops, getPlanChanges } from '@utils/weekPlan';
 
 import { PlanPreview } from './PlanPreview';
 import { useWeekPlan } from './useWeekPlan';

@@ -4,8 +4,8 @@ import { useActiveMembers } from '@hooks/useActiveMembers';
 import { useRoutes } from '@hooks/useRoutes';
 import { useToday } from '@hooks/useToday';
 import { useYards } from '@hooks/useYards';
-import { getWeekRange, type IsoDate } from '@utils/dates';
-import { planWeek, type WeekPlan } from '@utils/weekPlan';
+import { type IsoDate } from '@utils/dates';
+import { getWeekRange, planWeek, type WeekPlan } from '@utils/weekPlan';
 
 type WeekPlanQuery = { data: WeekPlan | undefined; error: unknown; refetch: () => unknown };
 

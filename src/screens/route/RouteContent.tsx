@@ -13,6 +13,7 @@ import { Callout } from '@components/feedback/Callout';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { RefreshErrorStrip } from '@components/feedback/RefreshErrorStrip';
 import { ListSkeleton, Skeleton } from '@components/feedback/Skeleton';
+import { getErrorCode } from '@services/apiError';
 import { spacing } from '@theme/metrics';
 import type { Stop } from '@utils/routeDraft';
 
@@ -44,7 +45,9 @@ export function RouteContent({
 
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-      {routes && error ? <RefreshErrorStrip onRetry={refetch} /> : null}
+      {routes && error && getErrorCode(error) !== 'no_connection' ? (
+        <RefreshErrorStrip onRetry={refetch} />
+      ) : null}
       {!routes && !isLoading && (
         <Callout
           icon={CloudOff}

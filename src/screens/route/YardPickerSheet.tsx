@@ -15,8 +15,9 @@ import { ModalSheet } from '@components/overlays/ModalSheet';
 import { useRoutes } from '@hooks/useRoutes';
 import { useSearch } from '@hooks/useSearch';
 import { useYards } from '@hooks/useYards';
-import { getWeekRange, type IsoDate } from '@utils/dates';
+import { type IsoDate } from '@utils/dates';
 import { MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
+import { getWeekRange } from '@utils/weekPlan';
 import { getYardOptions, type YardOption } from '@utils/yardOptions';
 
 import { useSelection } from './useSelection';
