@@ -41,7 +41,11 @@ async def issue_link(
     )
     invite_url = build_link_url(settings, kind="invite", token=token)
     return schemas.Invite(
-        id=invite.id, email=invite.email, expires_at=invite.expires_at, invite_url=invite_url
+        id=invite.id,
+        email=invite.email,
+        language=invite.language,
+        expires_at=invite.expires_at,
+        invite_url=invite_url,
     )
 
 
@@ -107,7 +111,7 @@ async def accept_invite(
         password_hash=await hash_password(body.password, rounds=settings.bcrypt_rounds),
         display_name=body.display_name,
         role="mower",
-        language=body.language or invite.language,
+        language=invite.language,
     )
     await insert_user(session, mower)
     invite.accepted_at = get_current_time()

@@ -76,7 +76,6 @@ class SignUpRequest(Schema):
 class LoginRequest(Schema):
     email: Email
     password: Password
-    language: Language | None = None
 
 
 class RefreshTokenRequest(Schema):
@@ -114,6 +113,7 @@ class InviteRequest(Schema):
 class Invite(Schema):
     id: UUID
     email: str
+    language: Language
     expires_at: datetime
     invite_url: str
 
@@ -131,4 +131,3 @@ class AcceptInviteRequest(Schema):
     token: Token
     display_name: Name
     password: NewPassword
-    language: Language | None = None

@@ -78,7 +78,6 @@ async def authenticate_user(session: AsyncSession, *, settings: Settings, body: 
     if user is None or not await verify_password(body.password, user.password_hash):
         raise ApiError(401, "invalid_credentials", "The e-mail address or the password is incorrect.")
     require_active_status(user.status)
-    user.language = body.language or user.language
     return user
 
 
