@@ -1,7 +1,6 @@
 """Validates an uploaded JPEG and derives the files to store. Runs off the event loop."""
 
 import io
-import struct
 from dataclasses import dataclass
 
 from PIL import Image, ImageOps
@@ -39,21 +38,27 @@ def has_metadata(image: JpegImageFile) -> bool:
     return any(not content.startswith((b"JFIF\0", b"ICC_PROFILE\0")) for _marker, content in image.applist)
 
 
+def apply_orientation(image: JpegImageFile) -> None:
+    # exif_transpose would serialize info["exif"] again, which fails on a camera's malformed tag.
+    image.getexif()
+    image.info.pop("exif", None)
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def create_photo_files(content: bytes) -> PhotoFiles:
     """Return `content` upright and without metadata, re-encoding it only if it has any."""
     if len(content) > MAX_PHOTO_BYTES:
         raise build_too_large_error(413)
     try:
         # Opening reads only the header, so an oversized image is refused before any pixel is decoded.
-        jpeg = JpegImageFile(io.BytesIO(content))
-        if max(jpeg.size) > MAX_SIDE_PIXELS:
+        image = JpegImageFile(io.BytesIO(content))
+        if max(image.size) > MAX_SIDE_PIXELS:
             raise build_too_large_error(422)
-        image: Image.Image = jpeg
-        if has_metadata(jpeg):
-            image = ImageOps.exif_transpose(jpeg)
+        if has_metadata(image):
+            apply_orientation(image)
             content = encode_jpeg(image, quality=PHOTO_QUALITY)
         # Decoding is the validation: Pillow's verify() accepts a truncated file.
         image.thumbnail(THUMBNAIL_SIZE)
         return PhotoFiles(original=content, thumbnail=encode_jpeg(image, quality=THUMBNAIL_QUALITY))
-    except (OSError, SyntaxError, ValueError, TypeError, struct.error) as error:
+    except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(422, "invalid_photo", "The file is not a complete JPEG image.") from error

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from fastapi.responses import JSONResponse
 from pydantic import TypeAdapter
 from sqlalchemy import Date, cast, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -23,7 +24,11 @@ SCHEDULE_JSON = select_json_object(select(YardSchedule).where(YardSchedule.yard_
 class ArchiveRefusedError(ApiError):
     def __init__(self, jobs: list[schemas.BlockingJob]) -> None:
         super().__init__(409, "yard_has_scheduled_jobs", "A yard with unfinished jobs cannot be archived.")
-        self.body = schemas.ArchiveRefusal(code=self.body.code, message=self.body.message, jobs=jobs)
+        self.jobs = jobs
+
+    def build_response(self) -> JSONResponse:
+        body = schemas.ArchiveRefusal(code=self.body.code, message=self.body.message, jobs=self.jobs)
+        return JSONResponse(body.model_dump(mode="json", by_alias=True, exclude_none=True), self.status_code)
 
 
 async def get_yard_list_revision(session: AsyncSession, *, org_id: UUID) -> int:
