@@ -1,0 +1,31 @@
+import type { JSX } from 'react';
+
+import { DeactivateModal } from './DeactivateModal';
+import { InviteSentSheet } from './InviteSentSheet';
+import { InviteSheet } from './InviteSheet';
+import { MemberActionModal } from './MemberActionModal';
+import { MemberMenu } from './MemberMenu';
+import { MoveMemberJobs } from './MoveMemberJobs';
+import type { OpenTeamDialog, TeamDialog } from './teamDialog';
+
+type TeamDialogsProps = { dialog: TeamDialog; onOpen: OpenTeamDialog };
+
+export function TeamDialogs({ dialog, onOpen }: TeamDialogsProps): JSX.Element {
+  const close = (): void => onOpen(null);
+  switch (dialog.kind) {
+    case 'invite':
+      return (
+        <InviteSheet onSent={invite => onOpen({ kind: 'inviteSent', invite })} onClose={close} />
+      );
+    case 'inviteSent':
+      return <InviteSentSheet invite={dialog.invite} onClose={close} />;
+    case 'menu':
+      return <MemberMenu member={dialog.member} onOpen={onOpen} />;
+    case 'deactivate':
+      return <DeactivateModal member={dialog.member} onOpen={onOpen} />;
+    case 'moveJobs':
+      return <MoveMemberJobs member={dialog.member} onClose={close} />;
+    default:
+      return <MemberActionModal action={dialog.kind} member={dialog.member} onOpen={onOpen} />;
+  }
+}

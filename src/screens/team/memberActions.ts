@@ -1,0 +1,33 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import MailX from 'lucide-react-native/icons/mail-x';
+import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+
+import type { IconComponent } from '@components/common/Icon';
+import type { TeamMember } from '@typings/api';
+
+import type { MemberAction } from './teamDialog';
+
+export const ACTION_STYLES: Record<MemberAction, { icon: IconComponent; tone?: 'danger' }> = {
+  resend: { icon: Send },
+  revoke: { icon: MailX, tone: 'danger' },
+  promote: { icon: ShieldCheck },
+  demote: { icon: UserRound },
+  reactivate: { icon: UserRoundCheck },
+  deactivate: { icon: UserRoundX, tone: 'danger' },
+  moveJobs: { icon: ArrowRightLeft },
+};
+
+export function listMemberActions(member: TeamMember, currentUserId: string): MemberAction[] {
+  if (member.status === 'invited') {
+    return ['resend', 'revoke'];
+  }
+  if (member.status === 'deactivated') {
+    return ['reactivate', 'moveJobs'];
+  }
+  const roleAction = member.role === 'admin' ? 'demote' : 'promote';
+  return member.id === currentUserId ? [roleAction] : [roleAction, 'moveJobs', 'deactivate'];
+}
