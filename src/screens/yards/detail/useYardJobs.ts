@@ -1,0 +1,34 @@
+import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { useApi } from '@hooks/useApi';
+import { useRoutes } from '@hooks/useRoutes';
+import { useToday } from '@hooks/useToday';
+import { fetchUnfinishedJobs, fetchYardJobs } from '@services/yardJobs.service';
+import type { Job } from '@typings/api';
+import { DAYS_PER_WEEK, shiftDate } from '@utils/dates';
+import { listUnfinishedJobs } from '@utils/unfinishedJobs';
+
+/** The yard's jobs up to today, latest first. */
+export function useYardHistory(yardId: string): UseInfiniteQueryResult<Job[]> {
+  const api = useApi();
+  const today = useToday();
+  return useInfiniteQuery({
+    queryKey: ['jobs', 'history', yardId, today],
+    queryFn: ({ pageParam }) => fetchYardJobs(api, { yardId, to: today, cursor: pageParam }),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    select: data => data.pages.flatMap(page => page.items),
+  });
+}
+
+/** Offline, this knows only the dates that the phone keeps; the server checks the others on sync. */
+export function useUnfinishedJobs(yardId: string): Job[] {
+  const api = useApi();
+  const today = useToday();
+  const routes = useRoutes(shiftDate(today, -1), shiftDate(today, DAYS_PER_WEEK)).data ?? [];
+  const { data: serverJobs = [] } = useQuery({
+    queryKey: ['jobs', 'unfinished', yardId],
+    queryFn: () => fetchUnfinishedJobs(api, yardId),
+  });
+  return listUnfinishedJobs(yardId, routes, serverJobs);
+}

@@ -1,0 +1,75 @@
+import { useQuery, useQueryClient, type FetchQueryOptions } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+import { useEffect, useState } from 'react';
+
+import { useApi } from '@hooks/useApi';
+import { geocodeAddress, type GeocodeResult } from '@services/geocode.service';
+import { MAX_ADDRESS_LENGTH } from '@utils/yardForm';
+
+export type LookupStatus = 'idle' | 'pending' | 'failed' | 'answered';
+
+type Geocode = {
+  status: LookupStatus;
+  /** While the next lookup is pending, the previous answer stays, so the map does not blink. */
+  result: GeocodeResult | undefined;
+  /** Resolves to the answer for the current address, or to undefined if it does not come at once. */
+  getCurrentResult: () => Promise<GeocodeResult | undefined>;
+};
+
+const DEBOUNCE_MS = 400;
+const SAVE_TIMEOUT_MS = 1000;
+const STALE_TIME_MS = 60_000;
+
+function createLookup(api: AxiosInstance, address: string): FetchQueryOptions<GeocodeResult> {
+  return {
+    queryKey: ['geocode', address],
+    queryFn: () => geocodeAddress(api, address),
+    staleTime: STALE_TIME_MS,
+    retry: false,
+  };
+}
+
+/** Looks up `typedAddress` whenever typing pauses. */
+export function useGeocode(typedAddress: string, { isEnabled }: { isEnabled: boolean }): Geocode {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const address = typedAddress.trim().slice(0, MAX_ADDRESS_LENGTH);
+  const [settledAddress, setSettledAddress] = useState(address);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledAddress(address), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [address]);
+
+  const isActive = isEnabled && address !== '';
+  const query = useQuery({
+    ...createLookup(api, settledAddress),
+    enabled: isActive && settledAddress === address,
+    placeholderData: previous => previous,
+  });
+
+  async function getCurrentResult(): Promise<GeocodeResult | undefined> {
+    if (!isActive) {
+      return undefined;
+    }
+    return new Promise(resolve => {
+      const timer = setTimeout(() => resolve(undefined), SAVE_TIMEOUT_MS);
+      queryClient
+        .fetchQuery(createLookup(api, address))
+        .then(resolve, () => resolve(undefined))
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
+  function getStatus(): LookupStatus {
+    if (!isActive) {
+      return 'idle';
+    }
+    if (settledAddress !== address || query.isFetching) {
+      return 'pending';
+    }
+    return query.isSuccess ? 'answered' : 'failed';
+  }
+
+  return { status: getStatus(), result: isActive ? query.data : undefined, getCurrentResult };
+}
