@@ -102,7 +102,7 @@ test('finished jobs', async ({ company, openPhone, capture }) => {
   await capture(phone, 'skipped');
 });
 
-test('long text and a full disk', async ({ company, openPhone, capture }) => {
+test('long text and a full disk', async ({ company, openPhone, capture, consoleProblems }) => {
   const mower = await company.addMower();
   const job = await company.addJob(mower, {
     name: 'Saint Bartholomew Retirement Community Homeowners Association',
@@ -119,4 +119,5 @@ test('long text and a full disk', async ({ company, openPhone, capture }) => {
   await phone.tap(phone.t('job.photos.take.after'));
   await expect(phone.getText(phone.t('job.camera.failed'))).toBeVisible();
   await capture(phone, 'disk-full');
+  expect(consoleProblems.splice(0)).toEqual([expect.stringContaining('ENOSPC')]);
 });

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.transparent,
   },
   primary: { backgroundColor: colors.accent, ...shadows.accent },

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@components/common/AppText';
 import { Column, Row } from '@components/layout/Stack';
-import { spacing } from '@theme/metrics';
+import { sizes, spacing } from '@theme/metrics';
 import { gradients } from '@theme/surfaces';
 
 type GradientHeaderProps = {
@@ -44,7 +44,7 @@ export function GradientHeader({
     <View>
       <View style={[styles.header, { paddingTop, paddingBottom }]}>
         {toolbar ? <Row justify="space-between">{toolbar}</Row> : null}
-        <Row gap="sm">
+        <View style={styles.titleRow}>
           {leading}
           <Column gap="xxs" isFlexible>
             <AppText variant="label" color="accentOnDark" numberOfLines={2}>
@@ -61,7 +61,7 @@ export function GradientHeader({
             {subtitle ? <AppText color="textSecondaryOnDark">{subtitle}</AppText> : null}
           </Column>
           {actions ? <Row gap="xs">{actions}</Row> : null}
-        </Row>
+        </View>
         {children}
       </View>
       {summary ? <View style={styles.summary}>{summary}</View> : null}
@@ -71,5 +71,11 @@ export function GradientHeader({
 
 const styles = StyleSheet.create({
   header: { ...gradients.hero, gap: spacing.md, paddingHorizontal: spacing.lg },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
   summary: { marginTop: -SUMMARY_OVERLAP, marginHorizontal: spacing.lg },
 });

@@ -6,7 +6,8 @@ import { AppText } from '@components/common/AppText';
 import { Icon, type IconComponent } from '@components/common/Icon';
 import { IconTile } from '@components/common/IconTile';
 import { PressableSurface } from '@components/common/PressableSurface';
-import { Column } from '@components/layout/Stack';
+import { Column, Row } from '@components/layout/Stack';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { colors, type Tone } from '@theme/colors';
 import { sizes, spacing } from '@theme/metrics';
 
@@ -21,6 +22,8 @@ type ListItemProps = {
   leading?: ReactNode;
   /** Replaces the chevron. It must not be tappable if `onPress` is set. */
   trailing?: ReactNode;
+  /** A `StatusTag`. It replaces the chevron, or moves under the text when the row is narrow. */
+  tag?: ReactNode;
   /** Shown under the subtitle, for example tags. */
   children?: ReactNode;
   onPress?: () => void;
@@ -39,6 +42,7 @@ export function ListItem({
   tone,
   leading,
   trailing,
+  tag,
   children,
   onPress,
   selection,
@@ -47,8 +51,9 @@ export function ListItem({
   accessibilityLabel,
   testID,
 }: ListItemProps): JSX.Element {
+  const isTagUnderText = useIsNarrow();
   const style = [styles.item, isHighlighted && styles.highlighted, isDisabled && styles.disabled];
-  const hasChevron = onPress !== undefined && trailing === undefined && selection === undefined;
+  const hasChevron = onPress && !trailing && !selection && (!tag || isTagUnderText);
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -61,8 +66,10 @@ export function ListItem({
             {subtitle}
           </AppText>
         ) : null}
+        {tag && isTagUnderText ? <Row>{tag}</Row> : null}
         {children}
       </Column>
+      {!isTagUnderText && tag}
       {trailing}
       {selection && <SelectionMark shape={selection.role} isSelected={selection.isSelected} />}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}

@@ -7,9 +7,6 @@ import { SectionHeading } from '@components/common/SectionHeading';
 import { FormError } from '@components/feedback/FormError';
 import { Grid } from '@components/layout/Grid';
 import { PhotoTile } from '@components/proof/PhotoTile';
-import { useAsyncAction } from '@hooks/useAsyncAction';
-import { useSnackbar } from '@hooks/useSnackbar';
-import { useWrites } from '@hooks/useWrites';
 import type { Job } from '@typings/api';
 import { sortPhotos } from '@utils/comparedPhotos';
 import { canAddPhoto, findMissingPhotoKind, MAX_PHOTO_COUNT } from '@utils/jobRules';
@@ -17,28 +14,19 @@ import { isJobOpen } from '@utils/routeProgress';
 
 import { CaptureTile } from './CaptureTile';
 import { LastVisitTile } from './LastVisitTile';
-import { useCamera } from './useCamera';
+import type { JobCamera } from './useJobCamera';
 
-export function JobPhotos({ job }: { job: Job }): JSX.Element | null {
+type JobPhotosProps = { job: Job; camera: JobCamera };
+
+export function JobPhotos({ job, camera }: JobPhotosProps): JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
-  const camera = useCamera();
-  const { addPhoto } = useWrites();
 
   const photos = sortPhotos(job.photos);
   const isOpen = isJobOpen(job);
   const isScheduled = job.status === 'scheduled';
   const missingKind = findMissingPhotoKind(photos, isScheduled ? 'start' : 'complete');
   const kind = missingKind ?? (isScheduled ? 'before' : 'after');
-
-  const capture = useAsyncAction(async () => {
-    showSnackbar(null);
-    const photo = await camera.takePhoto({ jobId: job.id, kind });
-    if (photo) {
-      await addPhoto(photo);
-    }
-  });
 
   if (!isOpen && photos.length === 0) {
     return null;
@@ -65,8 +53,8 @@ export function JobPhotos({ job }: { job: Job }): JSX.Element | null {
           <CaptureTile
             label={t(missingKind ? `job.photos.take.${missingKind}` : 'job.photos.addAnother')}
             isRequired={missingKind !== undefined}
-            isBusy={capture.isRunning}
-            onPress={capture.run}
+            isBusy={camera.isRunning}
+            onPress={() => camera.addPhoto(kind)}
           />
         )}
       </Grid>

@@ -26,6 +26,7 @@ import { JobPhotos } from './JobPhotos';
 import { NoteSheet } from './NoteSheet';
 import { ProofStepDialog } from './ProofStepDialog';
 import { StartFixRow } from './StartFixRow';
+import { useJobCamera } from './useJobCamera';
 import { useProofStep } from './useProofStep';
 
 type JobViewProps = { job: Job; issueDraft?: IssueDraft };
@@ -36,6 +37,7 @@ export function JobView({ job, issueDraft }: JobViewProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
+  const camera = useJobCamera(job.id);
   const proofStep = useProofStep(job);
   const [sheet, setSheet] = useState<SheetName | null>(issueDraft ? 'issue' : null);
 
@@ -68,7 +70,7 @@ export function JobView({ job, issueDraft }: JobViewProps): JSX.Element {
   return (
     <Screen hero={<JobHeader job={job} />} footer={footer}>
       <JobOutcome job={job} />
-      <JobPhotos job={job} />
+      <JobPhotos job={job} camera={camera} />
       {job.status !== 'completed' && (
         <ListGroup>
           {isRunning && <StartFixRow job={job} />}
@@ -105,7 +107,7 @@ export function JobView({ job, issueDraft }: JobViewProps): JSX.Element {
           }}
         />
       )}
-      <ProofStepDialog proofStep={proofStep} />
+      <ProofStepDialog proofStep={proofStep} onTakePhoto={camera.addPhoto} />
     </Screen>
   );
 }

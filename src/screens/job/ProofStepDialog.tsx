@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { JSX } from 'react';
@@ -9,17 +10,24 @@ import { Column } from '@components/layout/Stack';
 import { ConfirmModal } from '@components/overlays/ConfirmModal';
 import { useFormatters } from '@hooks/useFormatters';
 import { FIX_TIMEOUT_MS } from '@services/capture/bestFix';
+import type { RequiredPhotoKind } from '@utils/jobRules';
 
 import { OtherJobModal } from './OtherJobModal';
 import { PermissionModal } from './PermissionModal';
 import type { ProofStepControl } from './useProofStep';
 
-type ProofStepDialogProps = { proofStep: ProofStepControl };
+type ProofStepDialogProps = {
+  proofStep: ProofStepControl;
+  onTakePhoto: (kind: RequiredPhotoKind) => void;
+};
 
 /** A faster fix shows only the button's spinner, so that the dialog does not flash. */
 const WAIT_DIALOG_DELAY_MS = 500;
 
-export function ProofStepDialog({ proofStep }: ProofStepDialogProps): JSX.Element | null {
+export function ProofStepDialog({
+  proofStep,
+  onTakePhoto,
+}: ProofStepDialogProps): JSX.Element | null {
   const { t } = useTranslation();
   const { formatMeters } = useFormatters();
   const { prompt, run, saveWithoutFix, dismiss } = proofStep;
@@ -32,6 +40,24 @@ export function ProofStepDialog({ proofStep }: ProofStepDialogProps): JSX.Elemen
   }
   if (prompt.type === 'other_job') {
     return <OtherJobModal runningJob={prompt.job} onClose={dismiss} />;
+  }
+  if (prompt.type === 'missing_photo') {
+    const { kind } = prompt;
+    return (
+      <ConfirmModal
+        icon={Camera}
+        title={t(`job.photos.required.${kind}`)}
+        message={t('job.photos.requiredHint')}
+        confirm={{
+          label: t(`job.photos.take.${kind}`),
+          onPress: () => {
+            dismiss();
+            onTakePhoto(kind);
+          },
+        }}
+        onCancel={dismiss}
+      />
+    );
   }
   if (prompt.type === 'no_fix') {
     return (

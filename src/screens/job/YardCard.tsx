@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/buttons/Button';
 import { AppText } from '@components/common/AppText';
@@ -10,32 +11,32 @@ import { IconTile } from '@components/common/IconTile';
 import { Divider } from '@components/layout/Divider';
 import { Column, Row } from '@components/layout/Stack';
 import { useDirections } from '@hooks/useDirections';
+import { spacing } from '@theme/metrics';
 import type { JobYard } from '@typings/api';
-import { joinDetails } from '@utils/format';
 
 export function YardCard({ yard }: { yard: JobYard }): JSX.Element {
   const { t } = useTranslation();
   const openDirections = useDirections();
   return (
     <Card variant="raised">
-      <Row justify="space-between" isWrapping>
+      <Row isWrapping>
         {yard.gateCode ? (
-          <Row>
+          <View style={styles.gateCode}>
             <IconTile icon={KeyRound} tone="accent" />
-            <Column gap="none">
+            <View style={styles.gateCodeText}>
               <AppText variant="meta" color="textSecondary">
                 {t('job.gateCode')}
               </AppText>
               <AppText variant="title" selectable>
                 {yard.gateCode}
               </AppText>
-            </Column>
-          </Row>
+            </View>
+          </View>
         ) : null}
         <Button
           size="compact"
           variant="secondary"
-          grow={yard.gateCode ? 0 : 1}
+          grow={1}
           icon={Navigation}
           label={t('job.navigate')}
           onPress={() => openDirections(yard)}
@@ -45,9 +46,25 @@ export function YardCard({ yard }: { yard: JobYard }): JSX.Element {
       <Column gap="xs">
         {yard.notes ? <AppText>{yard.notes}</AppText> : null}
         <AppText variant="meta" color="textSecondary" selectable>
-          {joinDetails(yard.address, yard.clientName !== yard.name && yard.clientName)}
+          {yard.address}
         </AppText>
+        {yard.clientName && yard.clientName !== yard.name ? (
+          <AppText variant="meta" color="textSecondary">
+            {t('job.client', { name: yard.clientName })}
+          </AppText>
+        ) : null}
       </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  gateCode: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    flexGrow: 8,
+    maxWidth: '100%',
+  },
+  gateCodeText: { flexShrink: 1 },
+});

@@ -8,7 +8,7 @@ import { takeProofPhoto, type CaptureRequest, type ProofPhoto } from '@services/
 
 import { PermissionModal } from './PermissionModal';
 
-type Camera = {
+export type Camera = {
   /** Resolves to null when no photo was taken. */
   takePhoto: (
     request: Pick<CaptureRequest, 'jobId' | 'kind' | 'draft'>,

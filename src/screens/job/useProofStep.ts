@@ -11,13 +11,14 @@ import { waitForBestFix, type FixProgress } from '@services/capture/bestFix';
 import type { LocationFix } from '@services/device/types';
 import type { Job } from '@typings/api';
 import { getStreetLine } from '@utils/format';
-import { findMissingPhotoKind } from '@utils/jobRules';
+import { findMissingPhotoKind, type RequiredPhotoKind } from '@utils/jobRules';
 
 import type { PermissionProblem } from './PermissionModal';
 
 export type ProofStepPrompt =
   | { type: 'permission'; problem: PermissionProblem }
   | { type: 'other_job'; job: Job }
+  | { type: 'missing_photo'; kind: RequiredPhotoKind }
   | { type: 'waiting'; progress: FixProgress }
   | { type: 'no_fix' };
 
@@ -91,7 +92,7 @@ export function useProofStep(job: Job): ProofStepControl {
     } else if (step === 'start' && runningJob) {
       setPrompt({ type: 'other_job', job: runningJob });
     } else if (missingKind) {
-      showSnackbar({ text: t(`job.photos.${missingKind}Required`), isError: true });
+      setPrompt({ type: 'missing_photo', kind: missingKind });
     } else {
       await captureFixAndSave();
     }

@@ -18,20 +18,18 @@ export function StopRow({ job, isCurrent, onOpenJob }: StopRowProps): JSX.Elemen
     <ListItem
       testID="stop-row"
       title={getStreetLine(job.yard.address)}
-      subtitle={joinDetails(
-        job.yard.name,
-        minutes !== null && formatMinutes(minutes),
-        job.status === 'skipped' && job.skipReason,
-      )}
+      subtitle={
+        job.status === 'skipped' && job.skipReason
+          ? job.skipReason
+          : joinDetails(job.yard.name, minutes !== null && formatMinutes(minutes))
+      }
       leading={
         <StopNumber
           sequence={job.sequence}
           variant={job.status === 'completed' ? 'completed' : openVariant}
         />
       }
-      trailing={
-        <JobStatusTag status={isCurrent && job.status === 'scheduled' ? 'next' : job.status} />
-      }
+      tag={<JobStatusTag status={isCurrent && job.status === 'scheduled' ? 'next' : job.status} />}
       isHighlighted={isCurrent}
       onPress={() => onOpenJob(job.id)}
     />

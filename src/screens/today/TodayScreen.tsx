@@ -70,7 +70,7 @@ export function TodayScreen(): JSX.Element {
           )
         }
       >
-        <RouteProgressBar counts={counts} isOnDark />
+        {isToday && (hasJobs || query.isLoading) && <RouteProgressBar counts={counts} isOnDark />}
       </GradientHeader>
       <SyncBanner />
     </>
@@ -78,8 +78,8 @@ export function TodayScreen(): JSX.Element {
 
   return (
     <Screen
-      // A new day starts at the top of its list.
-      key={date}
+      // Scrolls back to the top for another day, or when the next job changes.
+      key={`${date} ${currentJob?.id}`}
       header={header}
       isScrollable={!isMapShown}
       onRefresh={query.refetch}
@@ -95,6 +95,7 @@ export function TodayScreen(): JSX.Element {
           skeleton={
             <>
               <Skeleton height={172} />
+              <Skeleton height={20} width={96} />
               <ListSkeleton />
             </>
           }
