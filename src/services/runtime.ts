@@ -7,6 +7,7 @@ import { preferencesChanged } from '@store/preferencesSlice';
 import type { Preferences } from '@store/preferencesSlice';
 import { createStore } from '@store/store';
 import type { AppStore } from '@store/store';
+import type { Language } from '@typings/api';
 
 import { openAppStorage } from './appStorage';
 import type { Credentials } from './credentials';
@@ -51,7 +52,7 @@ export function createRuntime({
   apiUrl,
   timeouts = DEFAULT_TIMEOUTS,
 }: RuntimeOptions): Runtime {
-  const getSystemLanguage = () => resolveLanguage(device.locale.getLanguageTag());
+  const getSystemLanguage = (): Language => resolveLanguage(device.locale.getLanguageTag());
   const i18n = createI18n(getSystemLanguage());
   const store = createStore();
   const queryClient = createQueryClient();

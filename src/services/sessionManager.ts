@@ -110,6 +110,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
     restore: () =>
       serialize(async () => {
+        await current?.engine.stop();
         const session = await appStorage.read('session');
         const tokens = session && (await device.tokenStorage.load());
         if (session && tokens) {

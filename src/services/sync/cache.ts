@@ -9,6 +9,7 @@ import { keepJobsWithUnsentWork, pruneServerData } from './rules/retention';
 import { EMPTY_SERVER_DATA } from './rules/serverData';
 import type { Acknowledgement, ServerData } from './types';
 import { CACHE_PREFIX } from './userStorage';
+import type { UserStorage } from './userStorage';
 
 export interface Refresh<Response> {
   /** Resolves to null when the server's data has not changed. */
@@ -23,6 +24,7 @@ export interface Cache {
   /** Loads the stored data, without what is dated before `firstDate`. Load the queue first. */
   load(firstDate: string): Promise<void>;
   refresh<Response>(refresh: Refresh<Response>): Promise<void>;
+  update(change: (data: ServerData) => ServerData): Promise<void>;
   /** Rejects when storage fails. */
   acknowledge(acknowledgement: Acknowledgement): Promise<void>;
 }
@@ -37,6 +39,14 @@ function listRecords(data: ServerData, tableNames: (keyof ServerData)[]): Map<st
         .map(([id, record]) => [`${name}/${id}`, record] as const),
     ),
   );
+}
+
+async function readServerData(storage: UserStorage): Promise<ServerData> {
+  const tables = TABLE_NAMES.map(async name => [
+    name,
+    await storage.readAll(`${CACHE_PREFIX}${name}/`),
+  ]);
+  return Object.fromEntries(await Promise.all(tables));
 }
 
 export function createCache({ store, storage, getUser }: SyncContext): Cache {
@@ -65,12 +75,13 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
 
   return {
     async load(firstDate) {
-      const tables = await Promise.all(
-        TABLE_NAMES.map(async name => [name, await storage.readAll(`${CACHE_PREFIX}${name}/`)]),
-      );
-      storedData = Object.fromEntries(tables);
+      // Unlike the queue, an unreadable cache can be fetched again, so it does not stop the launch.
+      storedData = await readServerData(storage).catch(() => EMPTY_SERVER_DATA);
       await commitBestEffort(pruneServerData(storedData, store.getState().sync.items, firstDate));
     },
+
+    update: change =>
+      storage.runExclusive(() => commitBestEffort(change(store.getState().serverData))),
 
     async refresh({ fetch, apply, onStored }) {
       const laterWrites: Acknowledgement[] = [];

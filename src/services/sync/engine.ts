@@ -6,7 +6,8 @@ import { getPhotoPath } from '@services/device/paths';
 import type { PushMessage, Unsubscribe } from '@services/device/types';
 import type { HttpClient } from '@services/httpClient';
 import { syncStateChanged } from '@store/syncSlice';
-import type { Session } from '@typings/api';
+import type { SyncState } from '@store/syncSlice';
+import type { DateRange, Session } from '@typings/api';
 
 import { createBackoff } from './backoff';
 import { createCache } from './cache';
@@ -68,16 +69,16 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
   const backoff = createBackoff(device.clock, loop.requestSync);
   let subscriptions: Unsubscribe[] = [];
 
-  const getRange = () => getPrefetchRange(getToday(), getUser().role);
+  const getRange = (): DateRange => getPrefetchRange(getToday(), getUser().role);
 
-  function setStatus(status: Parameters<typeof syncStateChanged>[0]): void {
+  function setStatus(status: Partial<SyncState>): void {
     if (!loop.isStopped()) {
       store.dispatch(syncStateChanged(status));
     }
   }
 
   async function pull(): Promise<void> {
-    await pullServerData(context, queries, options.onSession);
+    await pullServerData(context, { cache, queries, onSession: options.onSession });
     const lastSyncedAt = toTimestamp(device.clock.now());
     setStatus({ lastSyncedAt, isOnline: true });
     // The next pass repeats these, so a failure needs no handling.

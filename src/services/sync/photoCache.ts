@@ -55,7 +55,6 @@ export function createPhotoCache(context: SyncContext): PhotoCache {
     return queryClient.fetchQuery({
       queryKey: ['photoDownload', photoId, size],
       queryFn: () => download(photoId, size),
-      staleTime: 0,
     });
   }
 

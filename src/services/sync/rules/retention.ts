@@ -67,3 +67,8 @@ export function pruneServerData(
     draft.lists.routeDates = data.lists.routeDates?.filter(date => date >= firstDate);
   });
 }
+
+/** A former admin no longer refreshes these lists, so they would show outdated gate codes. */
+export function removeAdminData(data: ServerData): ServerData {
+  return { ...data, yards: {}, lists: { routeDates: data.lists.routeDates } };
+}

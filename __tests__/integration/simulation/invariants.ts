@@ -1,0 +1,75 @@
+import { listRoutes } from '@services/sync/rules/views';
+import type { DateRange, JobDetail, Route, Yard } from '@typings/api';
+
+import { type Company, requestJson, sendRequest } from '../support/company';
+import type { Phone } from '../support/phone';
+import { createPhotoBytes } from '../support/photos';
+import type { Ledger } from './ledger';
+
+function expectNoDuplicates(values: string[]) {
+  expect(values).toEqual([...new Set(values)]);
+}
+
+/** Holds at every moment, with or without signal. */
+export function expectCompletionsStayVisible(mowerPhones: Phone[], ledger: Ledger) {
+  for (const jobId of ledger.completions.keys()) {
+    const statuses = mowerPhones.flatMap(phone => phone.data.jobs[jobId]?.status ?? []);
+    expect(statuses).toEqual(['completed']);
+  }
+}
+
+export async function expectProofOnServer(company: Company, ledger: Ledger) {
+  const jobs: Record<string, JobDetail> = {};
+  for (const jobId of ledger.touchedJobIds) {
+    const job = await company.fetchJob(jobId);
+    jobs[jobId] = job;
+    expectNoDuplicates([...job.notes, ...job.issues].map(({ text }) => text));
+    expectNoDuplicates(
+      job.events
+        .filter(({ type }) => type === 'started' || type === 'completed')
+        .map(({ type, occurredAt }) => `${type} ${occurredAt}`),
+    );
+  }
+  for (const { jobId, text } of ledger.notes) {
+    expect(jobs[jobId].notes).toContainEqual(expect.objectContaining({ text }));
+  }
+  for (const { jobId, text, photoId } of ledger.issues) {
+    expect(jobs[jobId].issues).toContainEqual(expect.objectContaining({ text, photoId }));
+  }
+  for (const [jobId, endAccuracyM] of ledger.completions) {
+    expect(jobs[jobId]).toMatchObject({ status: 'completed', endAccuracyM, isRemoved: false });
+  }
+  for (const { id, jobId } of ledger.photos) {
+    expect(jobs[jobId].photos.filter(photo => photo.id === id)).toHaveLength(1);
+    const response = await sendRequest(`GET /photos/${id}`, company.admin);
+    expect([...new Uint8Array(await response.arrayBuffer())]).toEqual([...createPhotoBytes(id)]);
+  }
+}
+
+export async function expectPlanOnServer(company: Company, ledger: Ledger, routes: Route[]) {
+  const { items: yards } = await requestJson<{ items: Yard[] }>('GET /yards', company.admin);
+  for (const [id, name] of ledger.yardNames) {
+    expect(yards).toContainEqual(expect.objectContaining({ id, name }));
+  }
+  const jobIds = routes.flatMap(route => route.jobs.map(job => job.id));
+  for (const [jobId, isListed] of ledger.memberships) {
+    if (isListed) {
+      expect(jobIds).toContain(jobId);
+    } else if (!ledger.touchedJobIds.has(jobId)) {
+      expect(jobIds).not.toContain(jobId);
+    }
+  }
+}
+
+export function expectContiguousSequences(routes: Route[]) {
+  for (const { jobs } of routes) {
+    expect(jobs.map(job => job.sequence)).toEqual(jobs.map((_job, index) => index + 1));
+  }
+}
+
+export function expectPhoneShowsServerState(phone: Phone, range: DateRange, routes: Route[]) {
+  const { user } = phone.state.session.session!;
+  const indexById = (list: Route[]) => Object.fromEntries(list.map(route => [route.id, route]));
+  const visibleRoutes = routes.filter(route => user.role === 'admin' || route.mowerId === user.id);
+  expect(indexById(listRoutes(phone.data, range))).toEqual(indexById(visibleRoutes));
+}

@@ -1,0 +1,9 @@
+import { startTestStack } from '../../../dev/stack/startStack';
+
+export default async function startServer() {
+  const stack = await startTestStack({
+    onOutputLine: process.env.SHOW_SERVER_OUTPUT ? console.log : undefined,
+  });
+  Object.assign(globalThis, { stack });
+  process.env.TEST_API_URL = stack.apiUrl;
+}
