@@ -1,10 +1,10 @@
 import path from 'node:path';
 
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 
 import tsconfig from '../../tsconfig.json' with { type: 'json' };
+import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const rootDirectory = path.resolve(import.meta.dirname, '../..');
 
@@ -21,26 +21,7 @@ const sourceAliases = Object.entries(tsconfig.compilerOptions.paths).map(
   }),
 );
 
-/** Runs the worklets Babel plugin, without which gestures and animations lose their closures. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: { id: /\.[jt]sx?$/, code: /['"]worklet['"]|react-native-reanimated/ },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        cwd: rootDirectory,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return { code: result?.code ?? code, map: JSON.stringify(result?.map) };
-    },
-  },
-};
+const workletsPlugin = createWorkletsPlugin(path.join(rootDirectory, '.data/worklets'));
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
