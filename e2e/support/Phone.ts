@@ -55,7 +55,8 @@ export class Phone {
   }
 
   getField(label: Name): Locator {
-    return this.screen.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea'));
+    const fields = this.page.locator('input, textarea').filter({ visible: true });
+    return this.screen.getByLabel(label, { exact: true }).and(fields);
   }
 
   /** Ignores the screens that stay mounted behind the current one. */
