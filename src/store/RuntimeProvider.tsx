@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 
+import { AppConfigContext } from '@hooks/useAppConfig';
 import { DeviceContext } from '@hooks/useDevice';
 import { RuntimeContext } from '@hooks/useRuntime';
 import type { AppConfig, DeviceServices } from '@services/device/types';
@@ -25,14 +26,16 @@ export function RuntimeProvider({
   }, [runtime]);
 
   return (
-    <DeviceContext value={services}>
-      <RuntimeContext value={runtime}>
-        <Provider store={runtime.store}>
-          <QueryClientProvider client={runtime.queryClient}>
-            <I18nextProvider i18n={runtime.i18n}>{children}</I18nextProvider>
-          </QueryClientProvider>
-        </Provider>
-      </RuntimeContext>
-    </DeviceContext>
+    <AppConfigContext value={config}>
+      <DeviceContext value={services}>
+        <RuntimeContext value={runtime}>
+          <Provider store={runtime.store}>
+            <QueryClientProvider client={runtime.queryClient}>
+              <I18nextProvider i18n={runtime.i18n}>{children}</I18nextProvider>
+            </QueryClientProvider>
+          </Provider>
+        </RuntimeContext>
+      </DeviceContext>
+    </AppConfigContext>
   );
 }

@@ -15,7 +15,12 @@ import { PressableSurface } from '@components/common/PressableSurface';
 import { Column } from '@components/layout/Stack';
 import { useSyncStatus, type SyncStatus } from '@hooks/useSyncStatus';
 import { colors, tones, type Tone } from '@theme/colors';
-import { sizes, spacing } from '@theme/metrics';
+import { radii, sizes, spacing } from '@theme/metrics';
+
+type SyncBannerProps = {
+  /** For use among cards, instead of as a full-width strip. */
+  isInset?: boolean;
+};
 
 type BannerContent = { icon: IconComponent; tone: Tone; text: string };
 
@@ -40,8 +45,8 @@ function getContent(status: SyncStatus, t: TFunction): BannerContent | null {
   return null;
 }
 
-/** A full-width strip that opens the Sync screen. It is absent while there is nothing to report. */
-export function SyncBanner(): JSX.Element | null {
+/** Opens the Sync screen. It is absent while there is nothing to report. */
+export function SyncBanner({ isInset = false }: SyncBannerProps): JSX.Element | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const content = getContent(useSyncStatus(), t);
@@ -55,7 +60,7 @@ export function SyncBanner(): JSX.Element | null {
       aria-live="polite"
       testID="sync-banner"
       onPress={() => navigation.navigate('Sync')}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, isInset && styles.inset, { backgroundColor: colors[background] }]}
     >
       <Icon icon={content.icon} color={foreground} />
       <Column isFlexible>
@@ -77,4 +82,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  inset: { borderRadius: radii.card, paddingHorizontal: spacing.card },
 });
