@@ -1,12 +1,10 @@
 import type { JSX } from 'react';
 
-import { JobStatusTag, type DisplayStatus } from '@components/jobs/JobStatusTag';
+import { JobStatusTag } from '@components/jobs/JobStatusTag';
 import { ListItem } from '@components/lists/ListItem';
-import type { Job } from '@typings/api';
+import { getDisplayStatus, type JobOutcome } from '@utils/jobStatus';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
-
-type JobOutcome = Pick<Job, 'status' | 'flagged' | 'verifiedAt'>;
 
 type JobRowProps = {
   title: string;
@@ -15,13 +13,6 @@ type JobRowProps = {
   photoId: string | null;
   onPress: () => void;
 };
-
-export function getDisplayStatus(job: JobOutcome): DisplayStatus {
-  if (job.verifiedAt) {
-    return 'verified';
-  }
-  return job.flagged ? 'flagged' : job.status;
-}
 
 /** A job in a history or report. */
 export function JobRow({ title, subtitle, job, photoId, onPress }: JobRowProps): JSX.Element {

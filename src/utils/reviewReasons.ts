@@ -1,0 +1,37 @@
+import type { Issue, Job } from '@typings/api';
+
+import type { IsoDate } from './dates';
+import { isJobOpen } from './routeProgress';
+
+/** In order of urgency. */
+export const REVIEW_REASONS = ['issue', 'flagged', 'overdue'] as const;
+export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+export function listOpenIssues(job: Job): Issue[] {
+  return job.issues.filter(issue => issue.status === 'open');
+}
+
+export function hasReviewReason(job: Job, reason: ReviewReason, today: IsoDate): boolean {
+  switch (reason) {
+    case 'issue':
+      return listOpenIssues(job).length > 0;
+    case 'flagged':
+      return job.flagged && job.verifiedAt === null && !isJobOpen(job);
+    case 'overdue':
+      return isJobOpen(job) && !job.isRemoved && job.date < today;
+  }
+}
+
+/** Returns the jobs that need review, by their most urgent reason and then newest first. */
+export function sortReviewJobs(jobs: readonly Job[], today: IsoDate): Job[] {
+  const newestFirst = [...jobs].sort(
+    (a, b) =>
+      b.date.localeCompare(a.date) ||
+      a.mowerName.localeCompare(b.mowerName) ||
+      a.sequence - b.sequence,
+  );
+  const jobsByReason = REVIEW_REASONS.flatMap(reason =>
+    newestFirst.filter(job => hasReviewReason(job, reason, today)),
+  );
+  return Array.from(new Set(jobsByReason));
+}
