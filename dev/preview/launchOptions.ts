@@ -14,6 +14,8 @@ declare global {
 
 export const API_PATH = '/api';
 export const DEFAULT_PHONE_NAME = 'phone';
+/** The performance mark that is set just before `App` first renders. */
+export const APP_START_MARK = 'app-start';
 
 /** What a phone reads from localStorage when its page loads. */
 export type LaunchOptions = {

@@ -8,6 +8,7 @@ import { routeAxiosRequests } from '../../fakes/routeAxiosRequests';
 import { storeSession } from '../../fakes/storeSession';
 import {
   API_PATH,
+  APP_START_MARK,
   DEFAULT_PHONE_NAME,
   loadLaunchOptions,
   saveLaunchOptions,
@@ -45,6 +46,7 @@ export async function launchPhone(): Promise<ReactElement> {
   window.frameElement?.dispatchEvent(new Event('phonelaunch'));
 
   const config = { apiUrl: window.location.origin + API_PATH, appVersion: version };
+  performance.mark(APP_START_MARK);
   return (
     <>
       <App services={device.services} config={config} />
