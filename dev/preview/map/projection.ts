@@ -2,7 +2,7 @@ import type { Coordinates } from '@services/device/types';
 
 const METERS_PER_DEGREE = 111_195;
 const MIN_METERS_PER_PIXEL = 1.2;
-const FIT_PADDING_PX = 28;
+const FIT_PADDING_PX = 20;
 
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
