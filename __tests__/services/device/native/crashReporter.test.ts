@@ -3,7 +3,6 @@ import * as Sentry from '@sentry/react-native';
 import { createCrashReporter } from '@services/device/native/crashReporter';
 
 // The real SDK runs here. Without its native module it sends events through `fetch`.
-jest.useFakeTimers();
 const sendRequest = jest.spyOn(globalThis, 'fetch').mockImplementation(async () => new Response());
 
 const USER_DATA = {
@@ -30,9 +29,11 @@ describe('a reported error', () => {
     Sentry.setContext('job', USER_DATA);
     crashReporter.captureError(new RangeError(text, { cause: new Error(text) }));
     crashReporter.captureError({ config: { data: USER_DATA } });
-    await jest.advanceTimersByTimeAsync(5_000);
+    await Sentry.flush();
     payload = sendRequest.mock.calls.map(([, init]) => init?.body).join('\n');
   });
+
+  afterAll(() => Sentry.close());
 
   test('keeps its type and stack', () => {
     expect(payload).toContain('"type":"RangeError","stacktrace":{"frames":[{');
