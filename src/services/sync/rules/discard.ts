@@ -1,5 +1,7 @@
 import type { SyncItem } from '../types';
 
+const MISSING_PHOTO_CODES = ['before_photo_required', 'after_photo_required'];
+
 function resetAttempts(item: SyncItem): SyncItem {
   return { ...item, attempts: 0, lastError: null };
 }
@@ -44,4 +46,11 @@ export function retryWithoutPhoto(queue: SyncItem[], itemId: string): SyncItem[]
       ? resetAttempts({ ...item, payload: { ...item.payload, isPhotoMissing: true } })
       : item,
   );
+}
+
+/** Whether a photo is all that keeps finished work from the server. */
+export function canSendWithoutPhoto(refused: SyncItem, queue: SyncItem[]): boolean {
+  return refused.entity === 'photo'
+    ? queue.some(item => item.dependsOn.includes(refused.id))
+    : MISSING_PHOTO_CODES.includes(refused.lastError ?? '');
 }

@@ -10,6 +10,10 @@ export interface SendState {
   delayedIds: ReadonlySet<string>;
 }
 
+export function isBlocked(item: SyncItem, queue: SyncItem[]): boolean {
+  return findAllDependencies(item, queue).some(isRefused);
+}
+
 /**
  * The items to start now. Photos go three at a time and all other items one at a time, each kind
  * in order. An item that waits for the connection keeps its turn. A refused item, and whatever
@@ -21,7 +25,7 @@ export function selectItemsToSend(queue: SyncItem[], state: SendState): SyncItem
 
   function canHoldTurn(item: SyncItem): boolean {
     const isSetAside = hasFailed(item) || (isRefused(item) && isDelayed(item));
-    return !isSending(item) && !isSetAside && !findAllDependencies(item, queue).some(isRefused);
+    return !isSending(item) && !isSetAside && !isBlocked(item, queue);
   }
 
   function selectTurns(items: SyncItem[], limit: number): SyncItem[] {

@@ -1,3 +1,5 @@
+import { getStreetLine } from '@utils/format';
+
 import type { ServerData, Write } from '../types';
 import { getWriteJobId } from './dependencies';
 
@@ -9,5 +11,5 @@ export function getSubject(write: Write, data: ServerData): string {
   if (write.entity === 'route') {
     return data.lists.team?.find(({ id }) => id === write.payload.mowerId)?.displayName ?? '';
   }
-  return data.jobs[getWriteJobId(write) ?? '']?.yard.address ?? '';
+  return getStreetLine(data.jobs[getWriteJobId(write) ?? '']?.yard.address ?? '');
 }
