@@ -25,15 +25,15 @@ routeAxiosRequests((input, init) => {
   return send ? send(request) : Promise.reject(new TypeError('The connection is closed'));
 });
 
-export function openConnection(intercept: Interceptor) {
+export function openConnection(serverUrl: string, intercept: Interceptor) {
   const name = `connection-${++connectionCount}`;
-  const apiUrl = `${getApiUrl()}/${name}`;
+  const apiUrl = `${serverUrl}/${name}`;
   const deliveries = new Set<Promise<unknown>>();
 
   const send: typeof fetch = async (input, init) => {
     const request = new Request(input, init);
     const { method, headers, signal } = request;
-    const url = new URL(request.url.replace(apiUrl, getApiUrl()));
+    const url = new URL(request.url.replace(apiUrl, serverUrl));
     const body = request.body && (await request.arrayBuffer());
     if (!connections.has(name)) {
       throw new TypeError('The connection is closed');

@@ -11,7 +11,7 @@ import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { createMemoryDisk, type Disk } from '../../../dev/fakes/disk';
 import { deliver, dropRequest } from './faults';
 import { createManualClock } from './manualClock';
-import { type Interceptor, openConnection } from './network';
+import { getApiUrl, type Interceptor, openConnection } from './network';
 import { createPhotoBytes } from './photos';
 
 const runningPhones = new Set<Phone>();
@@ -23,6 +23,8 @@ export class Phone {
   readonly requests: string[] = [];
   intercept: Interceptor = deliver;
   clockSkewMs = 0;
+  /** These two apply from the next launch. */
+  serverUrl = getApiUrl();
   timeouts: Timeouts | undefined;
   /** The app is killed right after this many more storage writes. */
   writesUntilCrash = Infinity;
@@ -84,7 +86,7 @@ export class Phone {
         }
       },
     };
-    const connection = openConnection((request, forward) => {
+    const connection = openConnection(this.serverUrl, (request, forward) => {
       this.requests.push(request.endpoint);
       return (status.isAlive ? this.intercept : dropRequest)(request, forward);
     });
