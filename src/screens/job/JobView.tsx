@@ -59,7 +59,7 @@ export function JobView({ job, issueDraft }: JobViewProps): JSX.Element {
         size="large"
         icon={isRunning ? CircleCheck : Play}
         label={t(isRunning ? 'job.complete' : 'job.start')}
-        isBusy={proofStep.isRunning}
+        isBusy={proofStep.isRunning || camera.isRunning}
         onPress={proofStep.run}
       />
     </Row>
