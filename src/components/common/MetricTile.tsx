@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 
 import { Column, Row } from '@components/layout/Stack';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import type { Tone } from '@theme/colors';
 
 import { AppText } from './AppText';
@@ -10,14 +11,15 @@ import { IconTile } from './IconTile';
 
 type MetricTileProps = { icon: IconComponent; value: string; label: string; tone?: Tone };
 
-/** Takes an equal share of the parent `Row`. */
+/** Takes an equal share of the parent `Row`. A narrow screen omits the icon. */
 export function MetricTile({ icon, value, label, tone }: MetricTileProps): JSX.Element {
+  const isNarrow = useIsNarrow();
   return (
     <Column isFlexible>
       <Card>
-        <Row gap="sm" isWrapping>
-          <IconTile icon={icon} tone={tone} />
-          <Column gap="none">
+        <Row gap="sm">
+          {!isNarrow && <IconTile icon={icon} tone={tone} />}
+          <Column gap="none" isFlexible>
             <AppText variant="title">{value}</AppText>
             <AppText variant="meta" color="textSecondary">
               {label}
