@@ -18,16 +18,14 @@ async function joinCrew(phone: Phone): Promise<void> {
   await expect(phone.getText('No jobs assigned today')).toBeVisible();
 }
 
-test('acceptance check 1: the first sign-up lands on an empty Admin Home', async ({
-  openPhone,
-}) => {
+test('acceptance 1: the first sign-up lands on an empty Admin Home', async ({ openPhone }) => {
   const phone = await openPhone();
 
   await phone.tap('Sign up my company');
   await phone.fill('Company name', 'Maple Ridge Lawn Care');
   await phone.fill('Your name', 'Dana Whitfield');
-  await phone.screen.getByRole('textbox', { name: 'E-mail' }).fill(createEmail('dana'));
-  await phone.screen.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await phone.fill('E-mail', createEmail('dana'));
+  await phone.fill('Password', PASSWORD);
   await phone.tap('Create company');
 
   await expect(phone.getByRole('tab', 'Today')).toHaveAttribute('aria-selected', 'true');
@@ -36,7 +34,7 @@ test('acceptance check 1: the first sign-up lands on an empty Admin Home', async
   await expect(phone.getText('Add your first yard')).toBeVisible();
 });
 
-test('acceptance check 3: an accepted invite shows as an active mower', async ({
+test('acceptance 3: an accepted invite shows as an active mower', async ({
   company,
   openPhone,
 }) => {
@@ -58,7 +56,7 @@ test('acceptance check 3: an accepted invite shows as an active mower', async ({
   await expect(adminPhone.getRow('Luis Ortega')).toContainText(/Active.*Mower/);
 });
 
-test('acceptance check 11: a mower has no Yards or Team', async ({ company, openPhone }) => {
+test('acceptance 11: a mower has no Yards or Team', async ({ company, openPhone }) => {
   const mower = await company.addMower();
   const phone = await openPhone(mower);
 
@@ -112,6 +110,26 @@ test('a deactivated mower is signed out on the next sync', async ({ company, ope
   await mowerPhone.resume();
 
   await expect(mowerPhone.getText(mowerPhone.t('errors.user_deactivated'))).toBeVisible();
+});
+
+test('a deactivated mower’s scheduled jobs move to another mower', async ({
+  company,
+  openPhone,
+}) => {
+  const tasha = await company.addMower('Tasha Brooks');
+  await company.addRoute(await company.addMower('Luis Ortega'), await company.addYards(2));
+  const phone = await openPhone(company.admin);
+  await phone.openTab('Team');
+  await phone.getRow('Luis Ortega').click();
+  await phone.getRow('Deactivate').click();
+  await phone.tap('Deactivate');
+
+  await phone.getByRole('radio', 'Tasha Brooks').click();
+  await phone.tap(/^Move/);
+
+  const listJobMowerIds = async () =>
+    (await company.getRoutes()).flatMap(route => route.jobs.map(job => job.mowerId));
+  await expect.poll(listJobMowerIds).toEqual([tasha.id, tasha.id]);
 });
 
 test('an admin who steps down gets the mower’s screens', async ({ company, openPhone }) => {

@@ -44,12 +44,15 @@ test('password recovery', async ({ openPhone, capture }) => {
   await expect(phone.getText(t('auth.forgot.sentTitle'))).toBeVisible();
   await capture(phone, 'forgot-password-sent');
 
+  await phone.tap(t('auth.forgot.haveCode'));
+  await capture(phone, 'reset-password-code');
+
   await phone.launch(`/reset/${UNKNOWN_TOKEN}`);
   await phone.fill(t('auth.fields.newPassword'), PASSWORD);
   await capture(phone, 'reset-password');
 
   await phone.tap(t('auth.reset.action'));
-  await expect(phone.getText(t('errors.reset_link_invalid'))).toBeVisible();
+  await expect(phone.getText(t('auth.reset.unusableTitle'))).toBeVisible();
   await capture(phone, 'reset-password-expired');
 });
 

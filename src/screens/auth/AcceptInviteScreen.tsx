@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '@components/buttons/TextButton';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { ErrorState } from '@components/feedback/ErrorState';
-import { ListSkeleton } from '@components/feedback/Skeleton';
 import { useApi } from '@hooks/useApi';
 import { useOptionalSession } from '@hooks/useSession';
 import { resetToHome } from '@navigation/actions';
@@ -17,7 +16,7 @@ import { fetchInviteDetails } from '@services/auth.service';
 
 import { AuthScreen } from './AuthScreen';
 import { InviteCodeForm } from './InviteCodeForm';
-import { JoinForm } from './JoinForm';
+import { JoinForm, JoinFormSkeleton } from './JoinForm';
 import { SignedInNotice } from './SignedInNotice';
 
 const UNUSABLE_INVITE_CODES = ['invite_invalid', 'invite_expired', 'invite_used'];
@@ -59,7 +58,7 @@ function InviteLookup({ token, onEnterCode }: InviteLookupProps): JSX.Element {
     return <JoinForm invite={invite} token={token} />;
   }
   if (UNUSABLE_INVITE_CODES.includes(getErrorCode(error))) {
-    const label = t(session ? 'auth.invite.backToApp' : 'auth.signIn.action');
+    const label = t(session ? 'auth.backToApp' : 'auth.signIn.action');
     return (
       <AuthScreen
         title={t('auth.invite.title')}
@@ -78,7 +77,7 @@ function InviteLookup({ token, onEnterCode }: InviteLookupProps): JSX.Element {
   }
   return (
     <AuthScreen title={t('auth.invite.title')}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />}
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <JoinFormSkeleton />}
     </AuthScreen>
   );
 }

@@ -5,6 +5,8 @@ import * as v from 'valibot';
 
 import { EmailInput, NameInput, NewPasswordInput } from '@components/account/AccountInputs';
 import { Card } from '@components/common/Card';
+import { Skeleton } from '@components/feedback/Skeleton';
+import { Column } from '@components/layout/Stack';
 import { useApi } from '@hooks/useApi';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useNextField } from '@hooks/useNextField';
@@ -53,5 +55,18 @@ export function JoinForm({ invite, token }: JoinFormProps): JSX.Element {
       </Card>
       {discardModal}
     </AuthScreen>
+  );
+}
+
+export function JoinFormSkeleton(): JSX.Element {
+  return (
+    <Card>
+      {['email', 'name', 'password'].map(field => (
+        <Column key={field} gap="sm">
+          <Skeleton height={14} width="30%" />
+          <Skeleton height={52} />
+        </Column>
+      ))}
+    </Card>
   );
 }

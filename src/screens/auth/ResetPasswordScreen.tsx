@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import Send from 'lucide-react-native/icons/send';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { CodeInput, NewPasswordInput } from '@components/account/AccountInputs';
-import { TextButton } from '@components/buttons/TextButton';
 import { Card } from '@components/common/Card';
+import { EmptyState } from '@components/feedback/EmptyState';
 import { useApi } from '@hooks/useApi';
 import { useNextField } from '@hooks/useNextField';
 import { useSessionActions } from '@hooks/useSessionActions';
 import { useSessionStatus } from '@hooks/useSessionStatus';
 import { useSnackbar } from '@hooks/useSnackbar';
 import { useValidatedForm } from '@hooks/useValidatedForm';
-import { resetToHome } from '@navigation/actions';
+import { goBackOrHome, resetToHome } from '@navigation/actions';
 import type { ScreenProps } from '@navigation/types';
 import { resetPassword } from '@services/auth.service';
 import { createLinkTokenSchema, createNewPasswordSchema } from '@utils/accountSchemas';
@@ -30,7 +30,6 @@ function ResetPasswordForm({ linkToken = '' }: { linkToken?: string }): JSX.Elem
   const api = useApi();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const isSignedOut = useSessionStatus() === 'signedOut';
   const { startSession } = useSessionActions();
   const [passwordRef, nextToPassword] = useNextField();
   const form = useValidatedForm({
@@ -43,9 +42,11 @@ function ResetPasswordForm({ linkToken = '' }: { linkToken?: string }): JSX.Elem
       showSnackbar({ text: t('auth.passwordChanged') });
     },
   });
-  const isTokenRefused = form.getError('token') !== undefined;
-  const isTokenFromLink = linkToken !== '' && form.values.token === linkToken;
+  const tokenError = form.getError('token');
 
+  if (linkToken && tokenError) {
+    return <UnusableResetLink />;
+  }
   return (
     <AuthScreen
       title={t('auth.reset.title')}
@@ -54,9 +55,7 @@ function ResetPasswordForm({ linkToken = '' }: { linkToken?: string }): JSX.Elem
       errorMessage={form.submitError}
     >
       <Card>
-        {(!isTokenFromLink || isTokenRefused) && (
-          <CodeInput {...form.getTextProps('token')} {...nextToPassword} />
-        )}
+        {!linkToken && <CodeInput {...form.getTextProps('token')} {...nextToPassword} />}
         <NewPasswordInput
           {...form.getTextProps('password')}
           ref={passwordRef}
@@ -64,13 +63,28 @@ function ResetPasswordForm({ linkToken = '' }: { linkToken?: string }): JSX.Elem
           onSubmitEditing={form.submit}
         />
       </Card>
-      {isTokenRefused && isSignedOut && (
-        <TextButton
-          icon={Send}
-          label={t('auth.reset.requestNewLink')}
-          onPress={() => navigation.navigate('ForgotPassword')}
-        />
-      )}
+    </AuthScreen>
+  );
+}
+
+function UnusableResetLink(): JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const action =
+    useSessionStatus() === 'signedOut'
+      ? {
+          label: t('auth.reset.requestNewLink'),
+          onPress: () => navigation.navigate('ForgotPassword'),
+        }
+      : { label: t('auth.backToApp'), onPress: () => navigation.dispatch(goBackOrHome) };
+  return (
+    <AuthScreen title={t('auth.reset.title')} action={action}>
+      <EmptyState
+        icon={Hourglass}
+        tone="accent"
+        title={t('auth.reset.unusableTitle')}
+        message={t('auth.reset.unusableMessage')}
+      />
     </AuthScreen>
   );
 }

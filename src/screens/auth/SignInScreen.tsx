@@ -8,9 +8,7 @@ import * as v from 'valibot';
 import { EmailInput, PasswordInput } from '@components/account/AccountInputs';
 import { Button } from '@components/buttons/Button';
 import { TextButton } from '@components/buttons/TextButton';
-import { AppText } from '@components/common/AppText';
 import { Card } from '@components/common/Card';
-import { Logo } from '@components/common/Logo';
 import { Callout } from '@components/feedback/Callout';
 import { FormError } from '@components/feedback/FormError';
 import { Screen } from '@components/layout/Screen';
@@ -23,6 +21,8 @@ import { useValidatedForm } from '@hooks/useValidatedForm';
 import type { ScreenProps } from '@navigation/types';
 import { signIn } from '@services/auth.service';
 import { createEmailSchema, createPasswordSchema } from '@utils/accountSchemas';
+
+import { Brand } from './Brand';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): JSX.Element {
   const { t } = useTranslation();
@@ -40,17 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): JSX.Element
   return (
     <Screen isDark>
       <Column isFlexible justify="center" gap="xl">
-        <Column align="center" gap="md" padding="sm">
-          <Logo />
-          <Column align="center" gap="xs">
-            <AppText role="heading" variant="display" color="textOnDark">
-              {t('common.appName')}
-            </AppText>
-            <AppText color="textSecondaryOnDark" align="center">
-              {t('auth.signIn.tagline')}
-            </AppText>
-          </Column>
-        </Column>
+        <Brand />
 
         <Card variant="raised">
           {signOutReason && !form.submitError && (

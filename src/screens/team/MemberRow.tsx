@@ -18,7 +18,7 @@ import type { TeamMember } from '@typings/api';
 import { getDateInZone } from '@utils/dates';
 import { joinDetails } from '@utils/format';
 
-type MemberRowProps = { member: TeamMember; isCurrentUser: boolean; onPress: () => void };
+type MemberRowProps = { member: TeamMember; isCurrentUser: boolean; onPress?: () => void };
 
 const STATUS_TAGS = {
   active: { icon: Check, tone: 'success' },

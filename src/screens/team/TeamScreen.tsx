@@ -13,10 +13,12 @@ import { Screen } from '@components/layout/Screen';
 import { Column } from '@components/layout/Stack';
 import { ListGroup } from '@components/lists/ListGroup';
 import { SyncBanner } from '@components/sync/SyncBanner';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { useSession } from '@hooks/useSession';
 import { useTeam } from '@hooks/useTeam';
 import type { TeamMember } from '@typings/api';
 
+import { isLastAdmin } from './memberActions';
 import { MemberRow } from './MemberRow';
 import type { TeamDialog } from './teamDialog';
 import { TeamDialogs } from './TeamDialogs';
@@ -26,6 +28,7 @@ const STATUS_ORDER = ['active', 'invited', 'deactivated'] as const;
 export function TeamScreen(): JSX.Element {
   const { t } = useTranslation();
   const { user, organization } = useSession();
+  const isNarrow = useIsNarrow();
   const team = useTeam();
   const { refetch } = team;
   const [dialog, setDialog] = useState<TeamDialog | null>(null);
@@ -47,7 +50,11 @@ export function TeamScreen(): JSX.Element {
               key={member.id}
               member={member}
               isCurrentUser={member.id === user.id}
-              onPress={() => setDialog({ kind: 'menu', member })}
+              onPress={
+                isLastAdmin(member, allMembers)
+                  ? undefined
+                  : () => setDialog({ kind: 'menu', member })
+              }
             />
           ))}
         </ListGroup>
@@ -78,6 +85,7 @@ export function TeamScreen(): JSX.Element {
             {STATUS_ORDER.map(status => renderGroup(status, members))}
             {members.length === 1 && (
               <EmptyState
+                isCompact={isNarrow}
                 icon={UsersRound}
                 title={t('team.empty.title')}
                 message={t('team.empty.message')}

@@ -31,3 +31,9 @@ export function listMemberActions(member: TeamMember, currentUserId: string): Me
   const roleAction = member.role === 'admin' ? 'demote' : 'promote';
   return member.id === currentUserId ? [roleAction] : [roleAction, 'moveJobs', 'deactivate'];
 }
+
+/** The last active admin can be neither demoted nor deactivated, so has no actions. */
+export function isLastAdmin(member: TeamMember, members: TeamMember[]): boolean {
+  const admins = members.filter(({ role, status }) => role === 'admin' && status === 'active');
+  return admins.length === 1 && admins.includes(member);
+}
