@@ -7,8 +7,8 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  display: { fontFamily: fonts.extraBold, fontSize: 27, lineHeight: 34, letterSpacing: -0.4 },
-  title: { fontFamily: fonts.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
+  display: { fontFamily: fonts.extraBold, fontSize: 27, lineHeight: 34 },
+  title: { fontFamily: fonts.extraBold, fontSize: 22, lineHeight: 28 },
   header: { fontFamily: fonts.extraBold, fontSize: 18, lineHeight: 24 },
   row: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 22 },
