@@ -139,3 +139,44 @@ test('selected jobs move to another mower and date at once', async ({ company, o
     .poll(() => getStopNames(company, tasha, shiftDate(company.today, 1)))
     .toEqual([first.name, third.name]);
 });
+
+test('an offline move to a day that is not cached keeps the jobs of that day', async ({
+  company,
+  openPhone,
+}) => {
+  const mower = await company.addMower();
+  const distantDate = shiftDate(company.today, 30);
+  const movedJob = await company.addJob(mower);
+  const uncachedJob = await company.addJob(mower, {}, distantDate);
+  const phone = await openPhone(company.admin);
+  await expect(phone.getText('Hasn’t synced yet')).toBeVisible();
+  await phone.updateSettings({ isAirplaneMode: true });
+
+  await phone.tap('Move this day’s jobs');
+  await phone.getRow('Other date').click();
+  await phone.pickDate(distantDate);
+  await expect(phone.getText('This day isn’t saved on this phone')).toBeVisible();
+  await phone.tap('Move 1 job');
+  await phone.updateSettings({ isAirplaneMode: false });
+
+  await expect
+    .poll(() => getStopNames(company, mower, distantDate))
+    .toEqual([movedJob.yard.name, uncachedJob.yard.name]);
+});
+
+test("a deactivated mower's jobs can be moved to another mower", async ({ company, openPhone }) => {
+  const [luis, tasha] = await addCrew(company);
+  const job = await company.addJob(luis);
+  await company.admin.api.patch(`/team/${luis.id}`, { status: 'deactivated' });
+  const phone = await openPhone(company.admin);
+
+  await openRoute(phone, luis.name);
+  await openStopMenu(phone, job.yard);
+  await phone.getRow('Move this job').click();
+  await phone.getRow(tasha.name).click();
+  await phone.tap('Move 1 job');
+
+  await expect
+    .poll(() => Promise.all([luis, tasha].map(mower => getStopNames(company, mower))))
+    .toEqual([[], [job.yard.name]]);
+});

@@ -10,7 +10,7 @@ import {
   startNewRoute,
 } from './support/planningSteps';
 
-test('acceptance check 4: the mower is notified of a built and reordered route, and sees its order', async ({
+test('acceptance 4: the mower is notified of a built and reordered route, and sees its order', async ({
   company,
   openPhone,
 }) => {
@@ -146,4 +146,17 @@ test('an admin with a route opens it from Home', async ({ company, openPhone }) 
   await phone.getRow('Work my route').click();
 
   await expect(phone.getButton('Open job')).toBeVisible();
+});
+
+test("a new company's checklist ends with its first route", async ({ company, openPhone }) => {
+  const yards = await company.addYards(1);
+  const phone = await openPhone(company.admin);
+
+  await phone.getRow('Build a route').click();
+  await phone.getRow(company.admin.name).click();
+  await pickYards(phone, yards);
+  await phone.tap('Save route');
+
+  await expect(phone.screen.getByTestId('route-card')).toBeVisible();
+  await expect(phone.getRow('Build a route')).toHaveCount(0);
 });

@@ -93,6 +93,10 @@ describe('planJobMove', () => {
 });
 
 describe('undoing a move', () => {
+  it('is not possible when the jobs came from a deactivated mower', () => {
+    expect(move([buildRoute('sam', TUESDAY, ['a'])], TO_TASHA).undoChanges).toBeNull();
+  });
+
   it('restores the original order of the source route', () => {
     const routes = [buildRoute('luis', TUESDAY, ['a', 'b:completed', 'c'])];
 

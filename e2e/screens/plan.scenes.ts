@@ -21,7 +21,7 @@ test('planning next week', async ({ company, openPhone, capture }) => {
   await phone.tap(t('plan.week.showNext'));
   await capture(phone, 'preview');
 
-  await phone.getRow('Luis Ortega').nth(1).click();
+  await phone.getRow('Luis Ortega').click();
   await capture(phone, 'planned-route');
   await phone.tap(t('common.close'));
 

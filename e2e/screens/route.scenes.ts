@@ -66,12 +66,27 @@ test('a new route', async ({ company, openPhone, capture }) => {
   await expect(phone.getButton(t('common.undo'))).toBeVisible();
   await capture(phone, 'shortened');
 
+  await phone.screen.getByTestId('drag-handle').nth(2).hover();
+  await phone.page.mouse.down();
+  await expect.poll(async () => (await phone.getOutput()).vibrationCount).toBe(1);
+  await capture(phone, 'dragging');
+  await phone.page.mouse.up();
+
   await phone.tap(t('route.addYards'));
   await capture(phone, 'picker-not-due');
   await phone.tap(t('common.close'));
 
   await phone.tap(t('common.back'));
   await capture(phone, 'discard');
+});
+
+test("a deactivated mower's route, without a map", async ({ company, openPhone, capture }) => {
+  const mower = await company.addMower();
+  await company.addJob(mower);
+  await company.admin.api.patch(`/team/${mower.id}`, { status: 'deactivated' });
+  const phone = await openPhone(company.admin, { hasMap: false });
+  await openRoute(phone, mower.name);
+  await capture(phone, 'deactivated');
 });
 
 test('first load', async ({ company, openPhone, capture }) => {

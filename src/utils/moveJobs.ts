@@ -13,7 +13,8 @@ export type JobMove = {
   /** Jobs that stay where they are, because moving would lose them or be refused. */
   blockedJobs: { job: Job; blocker: MoveBlocker }[];
   changes: RouteChange[];
-  undoChanges: RouteChange[];
+  /** Null when a source mower is inactive, since the server adds no jobs to their routes. */
+  undoChanges: RouteChange[] | null;
 };
 
 type RouteDelta = { mowerId: string; date: string; savedYardIds: string[]; yardIds: string[] };
@@ -71,7 +72,9 @@ export function planJobMove(input: {
     movedJobs,
     blockedJobs,
     changes: [...destinationDeltas.map(createAddition), ...sourceDeltas.map(createRemoval)],
-    undoChanges: [...sourceDeltas.map(createAddition), ...destinationDeltas.map(createRemoval)],
+    undoChanges: sourceDeltas.every(delta => activeMowerIds.includes(delta.mowerId))
+      ? [...sourceDeltas.map(createAddition), ...destinationDeltas.map(createRemoval)]
+      : null,
   };
 }
 

@@ -49,7 +49,7 @@ export function AdminHomeScreen({ navigation, route }: AdminHomeScreenProps): JS
       }
       onRefresh={() => Promise.all([syncNow(), routesQuery.refetch()])}
     >
-      <SyncBanner />
+      <SyncBanner isInset />
       <ReviewBanner />
       {setupSteps && <SetupChecklist steps={setupSteps} onNewRoute={openNewRoute} />}
       {date === today && <MyRouteCard routes={routesQuery.data ?? []} />}

@@ -14,7 +14,7 @@ import { useToday } from '@hooks/useToday';
 import { colors } from '@theme/colors';
 import { radii } from '@theme/metrics';
 import { joinDetails } from '@utils/format';
-import { countJobs, isJobOpen } from '@utils/routeProgress';
+import { hasReviewReason, listOpenIssues } from '@utils/reviewReasons';
 
 export function ReviewBanner(): JSX.Element | null {
   const { t } = useTranslation();
@@ -25,11 +25,9 @@ export function ReviewBanner(): JSX.Element | null {
     return null;
   }
 
-  const issueCount = jobs
-    .flatMap(job => job.issues)
-    .filter(issue => issue.status === 'open').length;
-  const flaggedCount = countJobs(jobs).flagged;
-  const overdueCount = jobs.filter(job => job.date < today && isJobOpen(job)).length;
+  const issueCount = jobs.flatMap(listOpenIssues).length;
+  const flaggedCount = jobs.filter(job => hasReviewReason(job, 'flagged', today)).length;
+  const overdueCount = jobs.filter(job => hasReviewReason(job, 'overdue', today)).length;
 
   return (
     <Card variant="accent" onPress={() => navigation.navigate('NeedsReview')}>

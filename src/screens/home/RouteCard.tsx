@@ -17,6 +17,7 @@ import { useSession } from '@hooks/useSession';
 import type { Route, TeamMember } from '@typings/api';
 import { getMinutesBetween } from '@utils/dates';
 import { getStreetLine, joinDetails } from '@utils/format';
+import { listOpenIssues } from '@utils/reviewReasons';
 import { countJobs, findNextJob } from '@utils/routeProgress';
 
 type RouteCardProps = { route: Route; member: TeamMember | undefined };
@@ -29,7 +30,7 @@ export function RouteCard({ route, member }: RouteCardProps): JSX.Element {
   const now = useNow();
   const { mowerId, mowerName, date, jobs } = route;
   const counts = countJobs(jobs);
-  const openIssues = jobs.flatMap(job => job.issues).filter(issue => issue.status === 'open');
+  const openIssues = jobs.flatMap(listOpenIssues);
   const issueTypes = [...new Set(openIssues.map(issue => issue.type))];
   const isDeactivated = member?.status === 'deactivated';
 

@@ -1,6 +1,6 @@
-import type { JSX } from 'react';
+import { useRef, type ComponentRef, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@components/common/AppText';
 import { PressableSurface } from '@components/common/PressableSurface';
@@ -8,19 +8,39 @@ import { useFormatters } from '@hooks/useFormatters';
 import { colors } from '@theme/colors';
 import { radii, sizes, spacing } from '@theme/metrics';
 import { COMPACT_FONT_SCALE } from '@theme/typography';
-import { listDates, type IsoDate } from '@utils/dates';
+import { getWeekday, listDates, type IsoDate } from '@utils/dates';
 import { capitalizeText, joinDetails } from '@utils/format';
 import { getWeekRange } from '@utils/weekPlan';
 
 type WeekStripProps = { selectedDate: IsoDate; today: IsoDate; onSelect: (date: IsoDate) => void };
 
+const FRIDAY = 5;
+
+/** Scrolls only where seven full-size targets do not fit, which is below 352 dp. */
 export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): JSX.Element {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { from, to } = getWeekRange(selectedDate);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function revealSelectedDate(): void {
+    if (getWeekday(selectedDate) >= FRIDAY) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   return (
-    <View role="radiogroup" aria-label={t('home.week')} style={styles.strip}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.days}
+      onContentSizeChange={revealSelectedDate}
+      role="radiogroup"
+      aria-label={t('home.week')}
+      style={styles.strip}
+    >
       {listDates(from, to).map(date => {
         const isSelected = date === selectedDate;
         return (
@@ -49,14 +69,16 @@ export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): JS
           </PressableSurface>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row' },
+  strip: { marginHorizontal: -spacing.lg },
+  days: { flexGrow: 1, paddingHorizontal: spacing.sm },
   day: {
-    flex: 1,
+    flexGrow: 1,
+    width: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@components/buttons/Button';
 import { Card } from '@components/common/Card';
 import { FigureRow } from '@components/common/FigureRow';
 import { EmptyState } from '@components/feedback/EmptyState';
@@ -18,6 +20,7 @@ type PlanPreviewProps = { plan: WeekPlan; weekStart: IsoDate };
 
 export function PlanPreview({ plan, weekStart }: PlanPreviewProps): JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatCount } = useFormatters();
   const { data: members = [] } = useActiveMembers();
   const { routes, omittedYards, alreadyPlannedCount } = plan;
@@ -28,7 +31,13 @@ export function PlanPreview({ plan, weekStart }: PlanPreviewProps): JSX.Element 
         icon={CalendarRange}
         title={t('plan.week.emptyTitle')}
         message={t('plan.week.emptyMessage')}
-      />
+      >
+        <Button
+          variant="secondary"
+          label={t('plan.week.openYards')}
+          onPress={() => navigation.navigate('AdminTabs', { screen: 'Yards' }, { pop: true })}
+        />
+      </EmptyState>
     );
   }
 

@@ -28,7 +28,7 @@ type RouteContentProps = {
   onOpenStopMenu: (stop: Stop) => void;
 };
 
-const MAP_CARD_HEIGHT = 222;
+const MAP_CARD_HEIGHT = 258;
 
 export function RouteContent({
   draft,
@@ -48,7 +48,7 @@ export function RouteContent({
       {routes && error && getErrorCode(error) !== 'no_connection' ? (
         <RefreshErrorStrip onRetry={refetch} />
       ) : null}
-      {!routes && !isLoading && (
+      {!routes && stops.length > 0 && (
         <Callout
           icon={CloudOff}
           tone="neutral"
@@ -73,9 +73,9 @@ export function RouteContent({
       )}
       {stops.length === 0 && !isLoading && (
         <EmptyState
-          icon={RouteIcon}
-          title={t('route.empty.title')}
-          message={t('route.empty.message')}
+          icon={routes ? RouteIcon : CloudOff}
+          title={t(routes ? 'route.empty.title' : 'plan.dayNotLoaded')}
+          message={t(routes ? 'route.empty.message' : 'route.notLoaded')}
         >
           {!isMowerDeactivated && (
             <Button {...addAction} variant={draft.hasUnsavedChanges ? 'secondary' : 'primary'} />

@@ -8,24 +8,19 @@ import { Button } from '@components/buttons/Button';
 import { AppText } from '@components/common/AppText';
 import { Card } from '@components/common/Card';
 import { MapPanel } from '@components/common/MapPanel';
+import { MARKER_TONES } from '@components/jobs/markerTones';
 import { Column, Row } from '@components/layout/Stack';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useSnackbar } from '@hooks/useSnackbar';
-import type { MapMarker, MapTone } from '@services/device/types';
-import type { JobStatus } from '@typings/api';
+import type { MapMarker } from '@services/device/types';
 import { getStopYardIds, type Stop } from '@utils/routeDraft';
 import { getPathLengthM, isStopLocated, shortenRoute } from '@utils/shortenRoute';
 
 type RouteMapCardProps = { stops: Stop[]; onReorder: (yardIds: string[]) => void };
 type Shortening = { previousYardIds: string[]; yardIds: string[]; summary: string };
 
-const MARKER_TONES: Record<JobStatus, MapTone> = {
-  scheduled: 'primary',
-  in_progress: 'accent',
-  completed: 'success',
-  skipped: 'muted',
-};
+const MAP_HEIGHT = 184;
 const MIN_STOP_COUNT_TO_SHORTEN = 3;
 /** Smaller savings display as "0.0 mi". */
 const MIN_REPORTED_SAVING_M = 81;
@@ -75,7 +70,12 @@ export function RouteMapCard({ stops, onReorder }: RouteMapCardProps): JSX.Eleme
   return (
     <Card variant="flush">
       {markers.length > 0 && (
-        <MapPanel accessibilityLabel={t('route.map')} markers={markers} path={markers} />
+        <MapPanel
+          height={MAP_HEIGHT}
+          accessibilityLabel={t('route.map')}
+          markers={markers}
+          path={markers}
+        />
       )}
       <Column gap="sm" padding="md">
         <Row gap="sm" justify="space-between" isWrapping>

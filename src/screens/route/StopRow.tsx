@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,10 +44,8 @@ export function StopRow({ stop, sequence, onOpenMenu }: StopRowProps): JSX.Eleme
           variant={job?.status === 'in_progress' ? 'current' : 'regular'}
         />
         <Column gap="xxs" isFlexible>
-          <AppText variant="row" numberOfLines={2}>
-            {stop.name}
-          </AppText>
-          <AppText variant="meta" color="textSecondary" numberOfLines={2}>
+          <AppText variant="row">{stop.name}</AppText>
+          <AppText variant="meta" color="textSecondary">
             {getStreetLine(stop.address)}
           </AppText>
           {job && <StopTags job={job} />}
@@ -55,7 +53,7 @@ export function StopRow({ stop, sequence, onOpenMenu }: StopRowProps): JSX.Eleme
       </PressableSurface>
       <IconButton
         variant="plain"
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         label={t('route.stop.menu', { name: stop.name })}
         onPress={() => onOpenMenu(stop)}
       />

@@ -6,11 +6,12 @@ import { ISSUE_ICONS } from '@components/jobs/issueIcons';
 import { JobStatusTag } from '@components/jobs/JobStatusTag';
 import { Row } from '@components/layout/Stack';
 import type { Job } from '@typings/api';
+import { listOpenIssues } from '@utils/reviewReasons';
 
 /** Renders nothing for a scheduled job without open issues. */
 export function StopTags({ job }: { job: Job }): JSX.Element | null {
   const { t } = useTranslation();
-  const openIssues = job.issues.filter(issue => issue.status === 'open');
+  const openIssues = listOpenIssues(job);
   if (job.status === 'scheduled' && openIssues.length === 0) {
     return null;
   }

@@ -73,10 +73,18 @@ export function YardPickerSheet({
     )
     .map(option => option.yard.id)
     .filter(yardId => !selectedIds.includes(yardId));
-  const selectDueAction = {
-    label: t('route.picker.selectDue', { count: dueYardIds.length }),
-    onPress: () => setSelectedIds([...selectedIds, ...dueYardIds].slice(0, capacity)),
-  };
+
+  function getSelectionAction(): { label: string; onPress: () => void } | undefined {
+    if (dueYardIds.length > 0 && !isFull) {
+      return {
+        label: t('route.picker.selectDue', { count: dueYardIds.length }),
+        onPress: () => setSelectedIds([...selectedIds, ...dueYardIds].slice(0, capacity)),
+      };
+    }
+    return selectedIds.length > 0
+      ? { label: t('route.select.none'), onPress: () => setSelectedIds([]) }
+      : undefined;
+  }
 
   const emptyState =
     options.length > 0 ? (
@@ -142,7 +150,7 @@ export function YardPickerSheet({
                 <SectionHeading
                   title={t('common.tabs.yards')}
                   count={matches.length}
-                  action={dueYardIds.length > 0 && !isFull ? selectDueAction : undefined}
+                  action={getSelectionAction()}
                 />
               )
             }
