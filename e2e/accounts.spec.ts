@@ -48,7 +48,7 @@ test('acceptance 3: an accepted invite shows as an active mower', async ({
   await expect(adminPhone.getRow(email)).toContainText('Invited');
 
   const mowerPhone = await openPhone();
-  await mowerPhone.openLink(await waitForMailLink(email, '/invite/'));
+  await mowerPhone.launch(await waitForMailLink(email, '/invite/'));
   await expect(mowerPhone.getByRole('textbox', 'E-mail')).toHaveValue(email);
   await joinCrew(mowerPhone);
 
@@ -90,7 +90,7 @@ test('an invite opened on a signed-in phone is accepted after signing out', asyn
   openPhone,
 }) => {
   const phone = await openPhone(company.admin);
-  await phone.openLink(await company.invite(createEmail('luis')));
+  await phone.launch(await company.invite(createEmail('luis')));
 
   await phone.tap('Sign out and join');
   await phone.tap('Sign out');

@@ -87,7 +87,7 @@ test('invite on a signed-in phone', async ({ openPhone, capture }) => {
     'Greater Springfield Lawn, Garden and Snow Removal Services',
   );
   const phone = await openPhone(company.admin);
-  await phone.openLink(await company.invite(createEmail('luis')));
+  await phone.launch(await company.invite(createEmail('luis')));
   await expect(phone.getButton(phone.t('auth.invite.signOutToJoin'))).toBeVisible();
   await capture(phone, 'invite-signed-in');
 });
