@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
@@ -8,4 +9,16 @@ const blockList = ['server', '.data'].map(directory => {
   return new RegExp(`^${prefix.replace(/[^\w]/g, '\\$&')}`);
 });
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), { resolver: { blockList } });
+// Babel inlines the phone's settings, so a change must invalidate Metro's cache.
+const dotenvPath = path.join(__dirname, '.env');
+const cacheVersion = JSON.stringify([
+  fs.existsSync(dotenvPath) && fs.readFileSync(dotenvPath, 'utf8'),
+  process.env.API_URL,
+  process.env.GOOGLE_MAPS_API_KEY,
+  process.env.SENTRY_DSN,
+]);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  cacheVersion,
+  resolver: { blockList },
+});

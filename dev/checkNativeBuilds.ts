@@ -9,6 +9,7 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demoAccounts';
 
 type Platform = 'android' | 'ios';
 type CliConfig = { dependencies: Record<string, { platforms: Record<Platform, object | null> }> };
+type IndexSourceMap = { sections: { map: { sources: string[] } }[] };
 
 const PLATFORMS: Platform[] = ['android', 'ios'];
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
@@ -66,19 +67,20 @@ function checkCodegen(platform: Platform, outputDirectory: string): void {
 
 function createReleaseBundle(platform: Platform, outputDirectory: string): string {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
-  // The options are those of the Gradle and Xcode release builds.
+  // Release builds leave minification to Hermes.
   runReactNativeCli(
     'bundle',
     ...['--platform', platform, '--entry-file', 'index.js'],
-    ...['--dev', 'false', '--minify', 'false', '--reset-cache'],
+    ...['--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
   );
   return bundlePath;
 }
 
 function checkBundleContent(bundlePath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const forbiddenSources = sources
+  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const forbiddenSources = sourceMap.sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative(ROOT_DIRECTORY, source).replaceAll(path.sep, '/'))
     .filter(source => FORBIDDEN_SOURCE.test(source));
   assert.deepEqual(forbiddenSources, [], `${bundlePath} contains development modules`);
