@@ -3,11 +3,12 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@components/feedback/Callout';
+import { MARKER_TONES } from '@components/jobs/markerTones';
 import { Column } from '@components/layout/Stack';
 import { ListGroup } from '@components/lists/ListGroup';
 import { useDevice } from '@hooks/useDevice';
-import type { MapMarker, MapTone } from '@services/device/types';
-import type { Job, JobStatus } from '@typings/api';
+import type { MapMarker } from '@services/device/types';
+import type { Job } from '@typings/api';
 import { getConfirmedPin } from '@utils/distance';
 import { getStreetLine, joinDetails } from '@utils/format';
 
@@ -17,13 +18,6 @@ type RouteMapProps = {
   jobs: Job[];
   currentJob: Job | undefined;
   onOpenJob: (jobId: string) => void;
-};
-
-const MARKER_TONES: Record<JobStatus, MapTone> = {
-  scheduled: 'primary',
-  in_progress: 'accent',
-  completed: 'success',
-  skipped: 'muted',
 };
 
 export function RouteMap({ jobs, currentJob, onOpenJob }: RouteMapProps): JSX.Element {
