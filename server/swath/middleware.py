@@ -19,6 +19,8 @@ MAX_BODY_BYTES_BY_PATH = {
     "/yards/import/preview": 6 * MEBIBYTE,
     "/yards/import": 12 * MEBIBYTE,
 }
+# Bounds the number of JSON values. Each takes about 70 bytes once parsed, though `{},` is only 3.
+MAX_JSON_DELIMITER_COUNT = 250_000
 
 logger = logging.getLogger("swath.access")
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
@@ -92,14 +94,19 @@ class BodySizeLimitMiddleware:
 
         max_bytes = MAX_BODY_BYTES_BY_PATH.get(scope["path"], MAX_BODY_BYTES)
         received_bytes = 0
+        delimiter_count = 0
 
         async def receive_within_limit() -> Message:
-            nonlocal received_bytes
-            if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
+            nonlocal received_bytes, delimiter_count
+            headers = Headers(scope=scope)
+            if int(headers.get("content-length", 0)) > max_bytes:
                 raise HTTPException(413)
             message = await receive()
-            received_bytes += len(message.get("body", b""))
-            if received_bytes > max_bytes:
+            chunk = message.get("body", b"")
+            received_bytes += len(chunk)
+            if not headers.get("content-type", "").startswith("multipart/"):
+                delimiter_count += sum(chunk.count(delimiter) for delimiter in b",[{")
+            if received_bytes > max_bytes or delimiter_count > MAX_JSON_DELIMITER_COUNT:
                 raise HTTPException(413)
             return message
 

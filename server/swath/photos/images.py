@@ -1,7 +1,10 @@
-"""Validates an uploaded JPEG and derives the files to store. Runs off the event loop."""
+"""Validates an uploaded JPEG and derives the files to store."""
 
+import asyncio
 import io
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from typing import BinaryIO
 
 from PIL import Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
@@ -13,6 +16,9 @@ MAX_SIDE_PIXELS = 1600
 PHOTO_QUALITY = 88
 THUMBNAIL_SIZE = (320, 320)
 THUMBNAIL_QUALITY = 62
+
+# Decoding a photo takes up to 40 MB, so a burst of uploads waits for one of two threads.
+image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
 
 
 @dataclass(frozen=True)
@@ -62,3 +68,9 @@ def create_photo_files(content: bytes) -> PhotoFiles:
         return PhotoFiles(original=content, thumbnail=encode_jpeg(image, quality=THUMBNAIL_QUALITY))
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(422, "invalid_photo", "The file is not a complete JPEG image.") from error
+
+
+async def process_upload(file: BinaryIO) -> PhotoFiles:
+    return await asyncio.get_running_loop().run_in_executor(
+        image_executor, lambda: create_photo_files(file.read(MAX_PHOTO_BYTES + 1))
+    )

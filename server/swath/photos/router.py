@@ -1,4 +1,3 @@
-import asyncio
 from typing import Annotated
 from uuid import UUID
 
@@ -8,7 +7,7 @@ from fastapi.responses import FileResponse
 from swath.auth.dependencies import CurrentUser
 from swath.database import DatabaseSession
 from swath.photos import service
-from swath.photos.images import MAX_PHOTO_BYTES, create_photo_files
+from swath.photos.images import process_upload
 from swath.photos.schemas import Photo, PhotoSize, PhotoUpload
 from swath.photos.storage import build_photo_response
 from swath.settings import AppSettings
@@ -25,7 +24,7 @@ async def upload_photo(
 ) -> Photo:
     """Store a JPEG of up to 1600 pixels and 5 MiB. A repeated id returns the stored photo."""
     # The upload is read and decoded before the session takes a connection or a lock.
-    files = await asyncio.to_thread(lambda: create_photo_files(upload.file.file.read(MAX_PHOTO_BYTES + 1)))
+    files = await process_upload(upload.file.file)
     photo = await service.store_photo(
         session, caller=caller, upload=upload, files=files, media_directory=settings.media_directory
     )

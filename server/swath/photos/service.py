@@ -90,6 +90,9 @@ async def is_previous_after_photo(
 ) -> bool:
     """Return whether an unfinished job of `caller` shows the photo as the yard's previous visit."""
     statement = select(Job.id).where(
-        Job.mower_id == caller.id, Job.yard_id == yard_id, IS_UNFINISHED, PREVIOUS_AFTER_PHOTO_ID.in_([photo_id])
+        Job.mower_id == caller.id,
+        Job.yard_id == yard_id,
+        IS_UNFINISHED,
+        PREVIOUS_AFTER_PHOTO_ID.in_([photo_id]),
     )
     return await session.scalar(statement.limit(1)) is not None
