@@ -52,6 +52,7 @@ test('a change that lost to a newer one', async ({ company, openPhone, capture }
   await openJob(phone, job);
   await phone.updateSettings({ isAirplaneMode: true });
   await startOpenJob(phone);
+  await phone.tap(phone.t('common.back'));
   await company.skipJob(job);
 
   await phone.updateSettings({ isAirplaneMode: false });

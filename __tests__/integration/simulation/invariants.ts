@@ -24,8 +24,11 @@ export async function expectProofOnServer(company: Company, ledger: Ledger) {
     const job = await company.fetchJob(jobId);
     jobs[jobId] = job;
     expectNoDuplicates([...job.notes, ...job.issues].map(({ text }) => text));
+    // A reset clears the start, which a completion made offline then records again.
+    const resetIds = job.events.filter(({ type }) => type === 'reset').map(({ id }) => id);
     expectNoDuplicates(
       job.events
+        .filter(({ id }) => id > Math.max(0, ...resetIds))
         .filter(({ type }) => type === 'started' || type === 'completed')
         .map(({ type, occurredAt }) => `${type} ${occurredAt}`),
     );
