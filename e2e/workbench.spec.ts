@@ -43,9 +43,5 @@ test('a caught invite opens in the app', async ({ page, company }) => {
   const panel = page.getByRole('region', { name: 'Field phone' });
   await panel.getByRole('button', { name: 'Open in app' }).first().click();
 
-  await expect(
-    getPhone(page, 'Field phone')
-      .getByText(/invite/i)
-      .first(),
-  ).toBeVisible();
+  await expect(getPhone(page, 'Field phone').getByText('Sign out and join').first()).toBeVisible();
 });

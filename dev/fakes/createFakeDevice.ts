@@ -9,7 +9,12 @@ import {
 } from './deviceState';
 import { createMemoryDisk, type Disk, limitDiskSpace } from './disk';
 import { type Bytes, createFakeFiles, createFakeTransfer, type FakeFileService } from './files';
-import { createEmitter, createObservable, type Observable } from './observable';
+import {
+  createBufferedEmitter,
+  createEmitter,
+  createObservable,
+  type Observable,
+} from './observable';
 import { createOutputServices } from './outputs';
 import { createFakeCamera, createFakeLocation } from './sensors';
 import { createFakeStorage, createFakeTokenStorage } from './storage';
@@ -59,9 +64,9 @@ export function createFakeDevice({
 }: FakeDeviceOptions = {}): FakeDevice {
   const settings = createObservable({ ...DEFAULT_DEVICE_SETTINGS, ...initialSettings });
   const output = createObservable(EMPTY_DEVICE_OUTPUT);
-  const links = createEmitter<string>();
+  const links = createBufferedEmitter<string>();
   const pushMessages = createEmitter<PushMessage>();
-  const notificationPresses = createEmitter<string>();
+  const notificationPresses = createBufferedEmitter<string>();
   const limitedDisk = limitDiskSpace(disk, () => settings.get().isDiskFull);
   const files = createFakeFiles(limitedDisk, createFileUri);
   const unreadInitialUrls = [initialUrl];

@@ -16,6 +16,20 @@ export function createEmitter<Event>(): Emitter<Event> {
   };
 }
 
+/** Keeps the events emitted before the first subscription, and delivers them to it. */
+export function createBufferedEmitter<Event>(): Emitter<Event> {
+  const emitter = createEmitter<Event>();
+  let earlyEvents: Event[] | null = [];
+  return {
+    emit: event => (earlyEvents ? earlyEvents.push(event) : emitter.emit(event)),
+    subscribe(listener) {
+      earlyEvents?.forEach(event => listener(event));
+      earlyEvents = null;
+      return emitter.subscribe(listener);
+    },
+  };
+}
+
 export type Observable<State> = {
   get(): State;
   update(changes: Partial<State>): void;

@@ -159,7 +159,6 @@ export class Phone {
 
   /** Hands an invite or password reset link to the running app. */
   async openLink(link: string): Promise<void> {
-    await this.page.waitForFunction(() => window.navigationRef?.isReady());
     await this.page.evaluate(url => window.device!.openLink(url), link);
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { MapProps, MapTone } from '@services/device/types';
+import type { Coordinates, MapProps, MapTone } from '@services/device/types';
 
 import { type Camera, toPixels } from './projection';
 
@@ -11,6 +11,8 @@ const TONE_COLORS: Record<MapTone, string> = {
   danger: '#b91c1c',
   muted: '#64748b',
 };
+const MARKER_RADIUS = 13;
+const SIDE_OFFSETS = { left: -MARKER_RADIUS, right: MARKER_RADIUS };
 const PIN_OUTLINE = 'M0 0C-4-8-13-15-13-25a13 13 0 0 1 26 0C13-15 4-8 0 0Z';
 
 type OverlaysProps = Pick<MapProps, 'circle' | 'markers' | 'onMarkerPress' | 'path' | 'pin'> & {
@@ -25,9 +27,9 @@ export function Overlays({
   path = [],
   pin,
 }: OverlaysProps): ReactElement {
-  function getTransform(coordinates: NonNullable<MapProps['pin']>): string {
+  function getTransform(coordinates: Coordinates, offsetX = 0): string {
     const { x, y } = toPixels(coordinates, camera);
-    return `translate(${x} ${y})`;
+    return `translate(${x + offsetX} ${y})`;
   }
 
   const pathPoints = path.map(point => toPixels(point, camera)).map(({ x, y }) => `${x},${y}`);
@@ -68,12 +70,12 @@ export function Overlays({
           key={marker.id}
           role={onMarkerPress ? 'button' : 'img'}
           aria-label={marker.accessibilityLabel}
-          transform={getTransform(marker)}
+          transform={getTransform(marker, marker.side ? SIDE_OFFSETS[marker.side] : 0)}
           onClick={() => onMarkerPress?.(marker.id)}
           onPointerDown={event => onMarkerPress && event.stopPropagation()}
         >
           <circle
-            r={marker.label ? 13 : 7}
+            r={marker.label ? MARKER_RADIUS : 7}
             fill={TONE_COLORS[marker.tone]}
             stroke="white"
             strokeWidth={2}
