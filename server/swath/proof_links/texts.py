@@ -13,6 +13,7 @@ ENGLISH = {
     "kinds": {"before": "Before", "after": "After"},
     "photo_descriptions": {"before": "The lawn before mowing", "after": "The lawn after mowing"},
     "compare": "Slide to compare before and after",
+    "open_photo": {"before": "Full before photo", "after": "Full after photo"},
     "all_photos": "All photos",
     "location": "Location check",
     "at_arrival": "At arrival",
@@ -59,6 +60,7 @@ SPANISH = {
     "kinds": {"before": "Antes", "after": "Después"},
     "photo_descriptions": {"before": "El pasto antes del corte", "after": "El pasto después del corte"},
     "compare": "Deslice para comparar antes y después",
+    "open_photo": {"before": "Ver foto de antes", "after": "Ver foto de después"},
     "all_photos": "Todas las fotos",
     "location": "Ubicación",
     "at_arrival": "Al llegar",
@@ -93,7 +95,7 @@ SPANISH = {
     "date": "{day} de {month} de {year}",
     "weekdays": "Lunes Martes Miércoles Jueves Viernes Sábado Domingo",
     "months": "enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre",
-    "day_periods": ["a. m.", "p. m."],
+    "day_periods": ["a.m.", "p.m."],
 }
 
 TEXTS: dict[Language, dict[str, Any]] = {"en": ENGLISH, "es": SPANISH}

@@ -2,8 +2,10 @@
 {% set radius = formatter.format_distance(radius_m) %}
 {% set visit_date = formatter.format_date(completed_at) %}
 
+{% macro get_photo_url(photo) %}/proof/{{ token }}/photos/{{ photo.id }}{% endmacro %}
+
 {% macro render_photo(photo) %}
-{% set url = "/proof/" ~ token ~ "/photos/" ~ photo.id %}
+{% set url = get_photo_url(photo) %}
 <figure class="photo {{ photo.kind }}">
   <a href="{{ url }}"><img src="{{ url }}" alt="{{ texts.photo_descriptions[photo.kind] }}" /></a>
   <figcaption>{{ texts.kinds[photo.kind] }} · {{ formatter.format_time(photo.taken_at) }}</figcaption>
@@ -109,7 +111,12 @@
 {% endif %}
 
 <footer>
-  <button id="print" class="button outlined" hidden>{{ texts.print }}</button>
+  <nav class="actions">
+    {% for photo in compared_photos %}
+    <a class="button outlined" href="{{ get_photo_url(photo) }}">{{ texts.open_photo[photo.kind] }}</a>
+    {% endfor %}
+    <button id="print" class="button" hidden>{{ texts.print }}</button>
+  </nav>
   <p class="footnote">{{ texts.footnote.format(company=company, date=formatter.format_date(expires_at)) }}</p>
   <p class="credit"><img src="/static/logo.svg" alt="" width="20" height="20" />{{ texts.recorded_with }}</p>
 </footer>

@@ -21,7 +21,7 @@ export function JobRow({ title, subtitle, job, photoId, onPress }: JobRowProps):
       title={title}
       subtitle={subtitle}
       leading={<PhotoThumbnail photoId={photoId} />}
-      trailing={<JobStatusTag status={getDisplayStatus(job)} />}
+      tag={<JobStatusTag status={getDisplayStatus(job)} />}
       onPress={onPress}
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/common/AppText';
 import { useFormatters } from '@hooks/useFormatters';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { colors } from '@theme/colors';
 import { radii, spacing } from '@theme/metrics';
 import { COMPACT_FONT_SCALE } from '@theme/typography';
@@ -16,6 +17,8 @@ type PhotoLabelProps = { photo: Pick<Photo, 'kind' | 'takenAt'>; corner?: 'left'
 export function PhotoLabel({ photo, corner = 'left' }: PhotoLabelProps): JSX.Element {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  // An issue shows its own time, and a half-width tile of a narrow phone has no room for one.
+  const hasTime = !useIsNarrow() && photo.kind !== 'issue';
   return (
     <View style={[styles.label, styles[corner]]}>
       <AppText
@@ -24,7 +27,7 @@ export function PhotoLabel({ photo, corner = 'left' }: PhotoLabelProps): JSX.Ele
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {joinDetails(t(`common.photoKind.${photo.kind}`), formatTime(photo.takenAt))}
+        {joinDetails(t(`common.photoKind.${photo.kind}`), hasTime && formatTime(photo.takenAt))}
       </AppText>
     </View>
   );

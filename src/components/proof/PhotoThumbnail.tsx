@@ -1,26 +1,23 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
+import House from 'lucide-react-native/icons/house';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconComponent } from '@components/common/Icon';
+import { Icon } from '@components/common/Icon';
 import { colors } from '@theme/colors';
 import { radii } from '@theme/metrics';
 
 import { PhotoImage } from './PhotoImage';
 
-type PhotoThumbnailProps = { photoId: string | null; fallbackIcon?: IconComponent };
+type PhotoThumbnailProps = { photoId: string | null };
 
 /** The leading element of a row. */
-export function PhotoThumbnail({
-  photoId,
-  fallbackIcon = CameraOff,
-}: PhotoThumbnailProps): JSX.Element {
+export function PhotoThumbnail({ photoId }: PhotoThumbnailProps): JSX.Element {
   return (
     <View style={styles.thumbnail}>
       {photoId ? (
         <PhotoImage photoId={photoId} size="thumbnail" />
       ) : (
-        <Icon icon={fallbackIcon} color="textMuted" />
+        <Icon icon={House} color="textMuted" />
       )}
     </View>
   );

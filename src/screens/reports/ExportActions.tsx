@@ -27,7 +27,7 @@ export function ExportActions({ filter, description, jobCount }: ExportActionsPr
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const showSnackbar = useSnackbar();
-  const { status, isRunning, startExport, cancelExport } = useReportExport(filter, description);
+  const { status, startExport, cancelExport } = useReportExport(filter, description);
 
   function startPdfExport(): void {
     if (jobCount !== undefined && jobCount > MAX_PDF_JOB_COUNT) {
@@ -43,7 +43,7 @@ export function ExportActions({ filter, description, jobCount }: ExportActionsPr
   if (status) {
     return <ExportProgress {...status} onCancel={cancelExport} />;
   }
-  const isDisabled = jobCount === undefined || isRunning;
+  const isDisabled = jobCount === undefined;
   return (
     <Row gap="sm">
       <Button

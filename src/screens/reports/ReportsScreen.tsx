@@ -13,6 +13,7 @@ import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
 import { CardList } from '@components/lists/CardList';
 import { JobRow } from '@components/proof/JobRow';
+import { SyncBanner } from '@components/sync/SyncBanner';
 import { useFormatters } from '@hooks/useFormatters';
 import type { Report, ReportRow } from '@services/report.service';
 import { capitalizeText, getFirstName, joinDetails } from '@utils/format';
@@ -54,7 +55,12 @@ export function ReportsScreen(): JSX.Element {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t('common.tabs.reports')} subtitle={description} />}
+      header={
+        <>
+          <ScreenHeader title={t('common.tabs.reports')} subtitle={description} />
+          <SyncBanner />
+        </>
+      }
       footer={
         <ExportActions
           filter={filter}

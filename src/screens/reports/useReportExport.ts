@@ -18,8 +18,6 @@ export type ExportStatus = { format: ExportFormat; progress: PdfProgress | null 
 
 type ReportExport = {
   status: ExportStatus | null;
-  /** Also true while a cancelled export finishes its step: only one PDF can render at a time. */
-  isRunning: boolean;
   startExport: (format: ExportFormat) => void;
   cancelExport: () => void;
 };
@@ -55,14 +53,18 @@ export function useReportExport(filter: ReportFilter, description: string): Repo
     });
   }
 
-  const { run, isRunning } = useAsyncAction(async (format: ExportFormat) => {
+  const { run } = useAsyncAction(async (format: ExportFormat) => {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     setStatus({ format, progress: null });
-    const paths = await createFiles(format, signal)
-      .catch((error: unknown) => (signal.aborted ? [] : Promise.reject(error)))
-      .finally(() => setStatus(null));
-    if (!signal.aborted) {
+    // A download cannot be interrupted, so Cancel stops waiting for it.
+    const cancellation = new Promise<null>(resolve =>
+      signal.addEventListener('abort', () => resolve(null)),
+    );
+    const paths = await Promise.race([createFiles(format, signal), cancellation]).finally(() =>
+      setStatus(null),
+    );
+    if (paths) {
       await share.shareFiles({
         paths,
         mimeType: MIME_TYPES[format],
@@ -71,10 +73,5 @@ export function useReportExport(filter: ReportFilter, description: string): Repo
     }
   });
 
-  function cancelExport(): void {
-    abortController.current?.abort();
-    setStatus(null);
-  }
-
-  return { status, isRunning, startExport: run, cancelExport };
+  return { status, startExport: run, cancelExport: () => abortController.current?.abort() };
 }

@@ -5,6 +5,7 @@ import { QueryContent } from '@components/feedback/QueryContent';
 import { ListSkeleton, Skeleton } from '@components/feedback/Skeleton';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
+import { SyncBanner } from '@components/sync/SyncBanner';
 import { useJob } from '@hooks/useJob';
 import type { ScreenProps } from '@navigation/types';
 import { getStreetLine, joinDetails } from '@utils/format';
@@ -55,6 +56,7 @@ function JobReview({ jobId, banner }: { jobId: string; banner?: JSX.Element }): 
             subtitle={job && joinDetails(getStreetLine(job.yard.address), job.mowerName)}
             actions={job?.status === 'completed' && <ShareProofButton job={job} isCompact />}
           />
+          <SyncBanner />
           {banner}
         </>
       }

@@ -7,10 +7,10 @@ import { Button } from '@components/buttons/Button';
 import { SummaryCard } from '@components/common/SummaryCard';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { QueryContent } from '@components/feedback/QueryContent';
-import { RefreshErrorStrip } from '@components/feedback/RefreshErrorStrip';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
 import { CardList } from '@components/lists/CardList';
+import { SyncBanner } from '@components/sync/SyncBanner';
 import { useReviewJobs } from '@hooks/useReviewJobs';
 import { useToday } from '@hooks/useToday';
 import type { ScreenProps } from '@navigation/types';
@@ -47,10 +47,14 @@ export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): J
       isScrollable={!hasJobs}
       onRefresh={query.refetch}
       header={
-        <ScreenHeader
-          title={t('review.list.title')}
-          subtitle={hasJobs ? t('review.list.subtitle', { count: jobs.length }) : undefined}
-        />
+        <>
+          {' '}
+          <ScreenHeader
+            title={t('review.list.title')}
+            subtitle={hasJobs ? t('review.list.subtitle', { count: jobs.length }) : undefined}
+          />
+          <SyncBanner />
+        </>
       }
       footer={
         movableJobs.length > 1 && (
@@ -68,10 +72,7 @@ export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): J
           getKey={job => job.id}
           onRefresh={query.refetch}
           header={
-            <>
-              {query.error && <RefreshErrorStrip onRetry={query.refetch} />}
-              <SummaryCard figures={figures} />
-            </>
+            <QueryContent query={query}>{() => <SummaryCard figures={figures} />}</QueryContent>
           }
           renderItem={job => (
             <ReviewJobRow

@@ -1,15 +1,19 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Maximize from 'lucide-react-native/icons/maximize';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@components/buttons/IconButton';
+import { TextButton } from '@components/buttons/TextButton';
 import { Card } from '@components/common/Card';
 import { SectionHeading } from '@components/common/SectionHeading';
 import { EmptyState } from '@components/feedback/EmptyState';
+import { Grid } from '@components/layout/Grid';
 import { ComparisonSlider } from '@components/proof/ComparisonSlider';
 import { PhotoTile } from '@components/proof/PhotoTile';
+import { usePhotoUri } from '@hooks/usePhotoUri';
 import { spacing } from '@theme/metrics';
 import type { Job } from '@typings/api';
 import { selectComparedPhotos, sortPhotos } from '@utils/comparedPhotos';
@@ -23,6 +27,9 @@ export function PhotoComparison({ job }: { job: Job }): JSX.Element | null {
   const openPhoto = usePhotoViewer(job);
   const { before, after } = selectComparedPhotos(job.photos);
   const onlyPhoto = before ?? after;
+  const failedLoads = [usePhotoUri(before?.id, 'full'), usePhotoUri(after?.id, 'full')].filter(
+    load => load.error,
+  );
 
   if (before && after) {
     return (
@@ -36,6 +43,13 @@ export function PhotoComparison({ job }: { job: Job }): JSX.Element | null {
             onPress={() => openPhoto(before.id)}
           />
         </View>
+        {failedLoads.length > 0 && (
+          <TextButton
+            icon={RotateCw}
+            label={t('review.photos.reload')}
+            onPress={() => failedLoads.forEach(load => load.refetch())}
+          />
+        )}
       </View>
     );
   }
@@ -66,19 +80,15 @@ export function PhotoGallery({ job }: { job: Job }): JSX.Element | null {
   return (
     <>
       <SectionHeading title={t('review.photos.title')} count={job.photos.length} />
-      <View style={styles.grid}>
+      <Grid>
         {sortPhotos(job.photos).map(photo => (
-          <View key={photo.id} style={styles.cell}>
-            <PhotoTile photo={photo} onPress={() => openPhoto(photo.id)} />
-          </View>
+          <PhotoTile key={photo.id} photo={photo} onPress={() => openPhoto(photo.id)} />
         ))}
-      </View>
+      </Grid>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '50%', padding: spacing.xs },
 });

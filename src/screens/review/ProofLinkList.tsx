@@ -52,8 +52,7 @@ export function ProofLinkList({ jobId }: { jobId: string }): JSX.Element {
           {links?.map(link => (
             <ListItem
               key={link.id}
-              icon={Link}
-              title={formatDateTime(link.createdAt)}
+              title={t('review.links.created', { time: formatDateTime(link.createdAt) })}
               subtitle={t('review.links.expires', { time: formatDateTime(link.expiresAt) })}
               trailing={
                 <TextButton

@@ -9,7 +9,7 @@ import {
   type ReportRow,
 } from '@services/report.service';
 
-import { getReportPath, getThumbnailPath } from './paths';
+import { createThumbnailPath, getReportPath } from './paths';
 import { renderPdfDocument, type PdfDocument, type PdfHeading } from './pdfDocument';
 
 /** A file's HTML is one string in memory, with two thumbnails of about 20 kB per row. */
@@ -60,7 +60,7 @@ async function fetchWholeReport({ http, filter, signal }: PdfExport): Promise<Re
 
 /** Returns a `data:` URI, the only kind of image that the PDF renderer loads on iOS. */
 async function loadThumbnail(photoId: string, { http, files }: PdfExport): Promise<string | null> {
-  const path = getThumbnailPath(photoId);
+  const path = createThumbnailPath();
   try {
     await downloadPhoto(http, photoId, 'thumbnail', path);
     return `data:image/jpeg;base64,${await files.readBase64(path)}`;

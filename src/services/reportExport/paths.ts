@@ -1,11 +1,14 @@
+import { EXPORT_DIRECTORY } from '@services/device/paths';
 import type { FilePath } from '@services/device/types';
 import type { DateRange } from '@typings/api';
+import { createId } from '@utils/ids';
 
 /** The receiver of a shared file sees this name. `suffix` ends with the extension. */
 export function getReportPath({ from, to }: DateRange, suffix: string): FilePath {
-  return `cache/exports/mowing-report-${from}-to-${to}${suffix}`;
+  return `${EXPORT_DIRECTORY}/mowing-report-${from}-to-${to}${suffix}`;
 }
 
-export function getThumbnailPath(photoId: string): FilePath {
-  return `cache/exports/thumbnails/${photoId}.jpg`;
+/** Unique, because a cancelled export may still be downloading the same photo. */
+export function createThumbnailPath(): FilePath {
+  return `${EXPORT_DIRECTORY}/thumbnails/${createId()}.jpg`;
 }
