@@ -17,6 +17,13 @@ jest.mock('react-native-maps', () => {
 });
 
 const pin = { lat: 40, lng: -89 };
+const marker = {
+  ...pin,
+  id: 'job-1',
+  label: '1',
+  tone: 'primary',
+  accessibilityLabel: 'Stop 1',
+} as const;
 const movedPin = { lat: 41, lng: -88 };
 const movedEvent = { nativeEvent: { coordinate: { latitude: 41, longitude: -88 } } };
 
@@ -30,16 +37,17 @@ async function renderMap(props: Partial<MapProps>) {
 
 test('pressing a marker reports its id', async () => {
   const onMarkerPress = jest.fn();
-  const marker = {
-    ...pin,
-    id: 'job-1',
-    label: '1',
-    tone: 'primary',
-    accessibilityLabel: 'Stop 1',
-  } as const;
   await renderMap({ markers: [marker], onMarkerPress });
   await fireEvent.press(screen.getByLabelText('Stop 1'));
   expect(onMarkerPress).toHaveBeenCalledWith('job-1');
+});
+
+test('a marker on the left side ends at its coordinate on both platforms', async () => {
+  await renderMap({ markers: [{ ...marker, side: 'left' }] });
+  expect(screen.getByLabelText('Stop 1').props).toMatchObject({
+    anchor: { x: 1 },
+    centerOffset: { x: -17 },
+  });
 });
 
 test.each([

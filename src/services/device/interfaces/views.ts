@@ -8,6 +8,8 @@ export interface MapMarker extends Coordinates {
   tone: MapTone;
   /** Up to three characters inside the marker, such as the stop number. A dot when absent. */
   label?: string;
+  /** Draws the marker beside its coordinate, so that two markers at one spot both show. */
+  side?: 'left' | 'right';
   accessibilityLabel: string;
 }
 

@@ -18,7 +18,8 @@ const TONES: Record<MapTone, { fill: ColorName; text: ColorName }> = {
 };
 
 const SIZE = 34;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** Horizontal displacement from the coordinate, in marker widths. */
+const SHIFTS = { left: -0.5, center: 0, right: 0.5 };
 // Android redraws a marker's bitmap continuously while tracking, and crops it if tracking stops early.
 const TRACKING_DURATION_MS = 800;
 
@@ -26,6 +27,7 @@ const TRACKING_DURATION_MS = 800;
 export function LabeledMarker({ marker, onPress }: LabeledMarkerProps): JSX.Element {
   const [isTracking, setIsTracking] = useState(true);
   const tone = TONES[marker.tone];
+  const shift = SHIFTS[marker.side ?? 'center'];
 
   useEffect(() => {
     const timer = setTimeout(() => setIsTracking(false), TRACKING_DURATION_MS);
@@ -35,7 +37,9 @@ export function LabeledMarker({ marker, onPress }: LabeledMarkerProps): JSX.Elem
   return (
     <Marker
       coordinate={{ latitude: marker.lat, longitude: marker.lng }}
-      anchor={CENTER_ANCHOR}
+      // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+      anchor={{ x: 0.5 - shift, y: 0.5 }}
+      centerOffset={{ x: shift * SIZE, y: 0 }}
       zIndex={marker.tone === 'accent' ? 1 : 0}
       tracksViewChanges={isTracking}
       accessibilityLabel={marker.accessibilityLabel}
