@@ -37,6 +37,7 @@ test('Retry sends a refused photo', async ({ company, openPhone }) => {
   await openJob(phone, job);
   await phone.interceptApi(/\/photos$/, 500);
   await takePhoto(phone, 'before');
+  await phone.tap('Back');
   await openSyncScreen(phone);
   await expect(async () => {
     await phone.tap('Sync now');
@@ -59,6 +60,7 @@ test('Discard removes a refused photo only after a confirmation', async ({
   await openJob(phone, job);
   await phone.interceptApi(/\/photos$/, 500);
   await takePhoto(phone, 'before');
+  await phone.tap('Back');
   await openSyncScreen(phone);
 
   await phone.tap('Discard');

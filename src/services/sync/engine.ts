@@ -86,7 +86,7 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
       storage.runExclusive(() => storage.write(STATUS_PREFIX, { lastSyncedAt })),
       registerDevice(resolveLanguage(options.i18n.language)),
     ]);
-    photoCache.prefetchPreviousVisits().catch(() => undefined);
+    void photoCache.prefetchPreviousVisits();
   }
 
   async function runPass(): Promise<void> {

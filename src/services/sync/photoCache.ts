@@ -1,4 +1,4 @@
-import { ApiError } from '@services/apiError';
+import { ApiError, getErrorCode } from '@services/apiError';
 import { getPhotoPath } from '@services/device/paths';
 import type { FilePath } from '@services/device/types';
 import { downloadPhoto } from '@services/photo.service';
@@ -13,7 +13,7 @@ export interface PhotoCache {
   /** The path of a local copy. Downloads one when the phone has none. */
   loadPhoto(photoId: string, size: PhotoSize): Promise<FilePath>;
   adoptUploadedPhoto(photoId: string): Promise<void>;
-  /** Downloads the previous visit's photo for the user's jobs of today and tomorrow. */
+  /** Downloads the previous visit's photo for the user's jobs of today and tomorrow. Never rejects. */
   prefetchPreviousVisits(): Promise<void>;
   /** Removes the photos that no cached job refers to. */
   prune(): Promise<void>;
@@ -72,7 +72,10 @@ export function createPhotoCache(context: SyncContext): PhotoCache {
         job => job.mowerId === getUser().id && isInRange(job.date, range),
       );
       for (const photoId of jobs.flatMap(job => job.previousAfterPhotoId ?? [])) {
-        await loadPhoto(photoId, 'full');
+        const errorCode = await loadPhoto(photoId, 'full').then(() => null, getErrorCode);
+        if (errorCode === 'no_connection') {
+          return;
+        }
       }
     },
 

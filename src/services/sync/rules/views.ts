@@ -1,5 +1,6 @@
 import type { DateRange, Job, Route } from '@typings/api';
 import { listDates } from '@utils/dates';
+import { hasReviewReason, REVIEW_REASONS } from '@utils/reviewReasons';
 
 import type { ServerData } from '../types';
 import { createJobYard } from './jobRecords';
@@ -35,9 +36,7 @@ export function findRunningJob(data: ServerData, mowerId: string): Job | undefin
 }
 
 function needsReview(job: Job, today: string): boolean {
-  const isOverdue = job.date < today && ['scheduled', 'in_progress'].includes(job.status);
-  const isUnverified = job.flagged && job.verifiedAt === null;
-  return isOverdue || isUnverified || job.issues.some(issue => issue.status === 'open');
+  return REVIEW_REASONS.some(reason => hasReviewReason(job, reason, today));
 }
 
 /** The server's review list, without the jobs that have been dealt with since it was loaded. */
