@@ -50,7 +50,7 @@ test('the admin corrects a mapping that was not recognized', async ({ company, o
   await pickCsv(phone, 'Choose a file', ['Client,Where', 'Ruiz,8 Alder Road']);
 
   await phone.getRow('Match columns').click();
-  await phone.tap('Where: Don’t import');
+  await phone.getRow('Where').click();
   await phone.getByRole('radio', 'Address').click();
   await phone.tap('Use these columns');
   await phone.tap('Import 1 yard');

@@ -3,7 +3,7 @@ import { listYards, tapMap, UNCONFIRMED_YARD } from './support/yardSteps';
 
 const { address, lat, lng } = UNCONFIRMED_YARD;
 
-test('acceptance check 2: an added yard appears with a pin at the geocoded spot', async ({
+test('acceptance 2: an added yard appears with a pin at the geocoded spot', async ({
   company,
   openPhone,
 }) => {

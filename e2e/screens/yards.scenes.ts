@@ -39,7 +39,7 @@ test('yard list and detail', async ({ openPhone, capture }) => {
   await expect(phone.getText('4471')).toBeVisible();
   await capture(phone, 'detail');
   await scrollToTop(phone.getText(t('yards.history.heading')));
-  await expect(phone.getRow(' min').first()).toBeVisible();
+  await expect(phone.getRow('Luis · ').first()).toBeVisible();
   await capture(phone, 'detail-history');
   await phone.tap(t('yards.archive.archive'));
   await capture(phone, 'detail-archive-refused');
@@ -107,6 +107,8 @@ test('yard form', async ({ company, openPhone, capture }) => {
   await capture(phone, 'form-confirmed');
 
   await phone.getByRole('radio', t('yards.schedule.everyWeeks', { count: 2 })).click();
+  await phone.getRow(t('yards.schedule.mower')).click();
+  await phone.getRow(company.admin.name).click();
   await scrollToTop(phone.getText(t('yards.schedule.heading')));
   await capture(phone, 'form-schedule');
   await phone.tap(t('common.back'));
@@ -149,17 +151,16 @@ test('pin check', async ({ company, openPhone, capture }) => {
 test('import', async ({ company, openPhone, capture }) => {
   const phone = await openPhone(company.admin);
   const { t } = phone;
-  const chooseAnother = t('yards.import.chooseAnother');
   await phone.navigate('YardImport');
   await capture(phone, 'import');
   await pickCsv(phone, t('yards.import.choose'), ['Name,Address', '"Ruiz,8 Alder Road']);
   await expect(phone.getByRole('alert')).toBeVisible();
   await capture(phone, 'import-unreadable');
-  await pickCsv(phone, chooseAnother, ['Who,Where', 'Ruiz,8 Alder Road']);
+  await pickCsv(phone, t('yards.import.chooseAnother'), ['Who,Where', 'Ruiz,8 Alder Road']);
   await expect(phone.getText(t('yards.import.noAddress.title'))).toBeVisible();
   await capture(phone, 'import-no-address');
 
-  await pickCsv(phone, chooseAnother, [
+  await pickCsv(phone, 'clients.csv', [
     'Customer,Phone,Street,City,State,Zip,Gate code',
     'Ana Ruiz,555-0142,8 Alder Road,Avon,CT,6001,0093',
     'Fern Lane Dental,555-0177,21 Fern Lane,Avon,CT,6001,',

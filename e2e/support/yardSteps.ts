@@ -17,7 +17,7 @@ export async function listYards(company: Company): Promise<Yard[]> {
 
 export async function pickCsv(phone: Phone, buttonName: string, lines: string[]): Promise<void> {
   const file = { name: 'clients.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
-  await phone.pickFile(phone.getButton(buttonName), file);
+  await phone.pickFile(phone.getRow(buttonName), file);
 }
 
 export async function tapMap(phone: Phone): Promise<void> {

@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Job, JobStatus, Schemas } from '@typings/api';
 
 type JobPage = Schemas['JobPage'];
-type JobQuery = { yardId: string; status?: JobStatus; to?: string; cursor?: string | null };
+type JobQuery = { yardId: string; status?: JobStatus; cursor?: string | null };
 
 export async function fetchYardJobs(api: AxiosInstance, params: JobQuery): Promise<JobPage> {
   return (await api.get<JobPage>('/jobs', { params })).data;

@@ -7,10 +7,12 @@ from swath.geocoding.states import find_state_code
 
 # A spreadsheet that treats a ZIP code as a number drops its zeros and may add separators or decimals.
 _NUMERIC_POSTAL_CODE = re.compile(r"([0-9]{3,5})(?:[- ]?([0-9]{4}))?")
-_NUMBER_FORMATTING = re.compile(r"[.,]0{1,2}$|[,.'](?=[0-9]{3})|^'")
+_NUMBER_FORMATTING = re.compile(r"[.,]0{1,2}$|[,.' \u202f](?=[0-9]{3}(?![0-9]))|^'")
 _SHORT_POSTAL_CODE_AT_END = re.compile(r"\b([A-Za-z]{2}),? ([0-9]{3,4})$")
 _POSTAL_CODE_AT_END = re.compile(r"\b[A-Za-z]{2},? [0-9]{5}(-[0-9]{4})?$")
 _HOUSE_NUMBER = re.compile(r"[0-9]+[A-Za-z]?")
+# More lines than this exceed the length limit of an address in any case.
+_MAX_LINE_COUNT = 100
 
 
 def restore_postal_code(postal_code: str, *, state: str) -> str:
@@ -32,7 +34,9 @@ def _restore_trailing_postal_code(address: str) -> str:
 def list_address_lines(cells: list[str], *, addressee_names: set[str]) -> list[str]:
     """Return the distinct lines of `cells`, without the addressee that mailing labels start with."""
     lines = [" ".join(line.split()).strip(" ,") for cell in cells for line in cell.splitlines()]
-    lines = list(dict.fromkeys(filter(None, lines)))
+    lines = list(dict.fromkeys(filter(None, lines)))[:_MAX_LINE_COUNT]
+    # A file can have the street by itself and again within a whole address.
+    lines = [line for line in lines if not any(other.startswith(f"{line},") for other in lines)]
     while len(lines) > 1 and lines[0] in addressee_names and not lines[0][0].isdigit():
         lines.pop(0)
     if len(lines) > 1 and _HOUSE_NUMBER.fullmatch(lines[0]):

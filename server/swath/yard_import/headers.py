@@ -15,7 +15,9 @@ class AddressScope(IntEnum):
     SERVICE = 0
     UNSPECIFIED = 1
     HOME = 2
-    BILLING = 3
+    BUSINESS = 3
+    OTHER = 4
+    BILLING = 5
 
 
 @dataclass(frozen=True)
@@ -33,7 +35,10 @@ _SCOPE_PREFIXES = {
     ),
     AddressScope.UNSPECIFIED: "(client|customer|contact|primary)?",
     # Google Contacts numbers its address groups; Outlook names them.
-    AddressScope.HOME: "home|business|address1",
+    AddressScope.HOME: "home|address1",
+    AddressScope.BUSINESS: "business|work",
+    # Any further "... address", unless it is for mail, e-mail or the web.
+    AddressScope.OTHER: "(?!.*(mail|web|bill|invoice)|ip).+(?=address)",
     AddressScope.BILLING: "bill(ing|to)?|mail(ing)?|invoice",
 }
 _PERSON = "(client|customer|contact|primarycontact|owner)?"
@@ -61,7 +66,7 @@ _OTHER_PATTERNS = {
     ImportField.CLIENT_NAME: [
         "(client|customer)(display|full)?(name)?|displayname|fullname|cliente|nombredelcliente",
         "name|nombre",
-        "(client|customer)?(company|business|organization1?|account)(name)?|empresa",
+        "(client|customer)?(company|business|organization1?)(name)?|accountname|empresa",
         "(contact|primarycontact|owner|homeowner)(name)?",
     ],
     ImportField.FIRST_NAME: [f"{_PERSON}(first(name)?|fname|givenname)"],
@@ -84,7 +89,7 @@ _WHOLE_ADDRESS_RANK = len(_ADDRESS_PATTERNS[ImportField.ADDRESS])
 _EXTRA_LINE_RANK = _WHOLE_ADDRESS_RANK - 1
 _MAX_TITLE_LENGTH = 80
 _MAX_COLUMNS_PER_FIELD = 10
-_PARENTHESIZED_HINT = re.compile(r"\((optional|required|if any)\)", re.IGNORECASE)
+_TITLE_WITH_HINT = re.compile(r"(?P<name>.+)\((?P<hint>.+)\)\W*")
 
 _MATCHERS = [
     *(
@@ -107,7 +112,19 @@ def match_title(title: str) -> list[TitleMatch]:
     """Return every meaning of `title`. "Name", for example, can be the yard's or the client's."""
     if len(title) > _MAX_TITLE_LENGTH:
         return []
-    key = "".join(split_words(_PARENTHESIZED_HINT.sub("", title))).replace("#", "")
+    matches = _match_exact_title(title)
+    parts = _TITLE_WITH_HINT.fullmatch(title)
+    if matches or parts is None:
+        return matches
+    # "Address (service)" reads as "service address"; any other hint is dropped.
+    is_scope = any(re.fullmatch(_SCOPE_PREFIXES[scope], parts["hint"].lower()) for scope in AddressScope)
+    matches = _match_exact_title(f"{parts['hint']} {parts['name']}" if is_scope else parts["name"])
+    # "Radius (ft)" is not in meters.
+    return [match for match in matches if match.field is not ImportField.RADIUS_M]
+
+
+def _match_exact_title(title: str) -> list[TitleMatch]:
+    key = "".join(split_words(title)).replace("#", "no")
     if key.isdigit():
         return []
     return [match for pattern, match in _MATCHERS if pattern.fullmatch(key)]

@@ -19,7 +19,9 @@ MAX_LABEL_LENGTH = 120
 # Swapped columns or a missing minus sign put a US position on another continent.
 MAX_ADDRESS_DISTANCE_M = 5_000_000
 
-_EMPTY_MARKERS = frozenset({"-", "--", "\u2014", "n/a", "#n/a", "null", "\\n", "nan", "#ref!", "#value!"})
+_EMPTY_MARKERS = frozenset(
+    {"-", "--", "\u2014", "n/a", "null", "\\n", "nan", "#n/a", "#ref!", "#value!", "#name?", "#div/0!"}
+)
 _TRUE_MARKERS = frozenset({"true", "yes", "y", "1", "x", "archived"})
 _PO_BOX = re.compile(r"(p ?o|post office) box ")
 

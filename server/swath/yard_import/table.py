@@ -10,7 +10,13 @@ from swath.errors import ApiError, build_validation_error
 from swath.spreadsheets import unescape_formula
 from swath.yard_import import text_reader, workbook_reader
 from swath.yard_import.headers import match_title
-from swath.yard_import.limits import MAX_COLUMN_COUNT, MAX_FILE_BYTES, MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT
+from swath.yard_import.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_FILE_BYTES,
+    MAX_LEADING_ROW_COUNT,
+    MAX_ROW_COUNT,
+    MAX_ROW_NUMBER,
+)
 from swath.yard_import.schemas import ImportField
 
 # Control characters other than tab and line feed, zero-width characters and stray byte order marks.
@@ -73,7 +79,7 @@ def _read_workbook_table(content: bytes, sheet_name: str | None) -> Table:
     leading_rows_by_name = {
         name: rows
         for name, worksheet in worksheets.items()
-        if len(rows := _take_leading_rows(workbook_reader.read_worksheet_rows(worksheet))) > 0
+        if (rows := _take_leading_rows(workbook_reader.read_worksheet_rows(worksheet)))
     }
     if not leading_rows_by_name:
         raise _build_empty_file_error()
@@ -102,6 +108,9 @@ def _clean_cell(cell: str) -> str:
 
 def _iterate_filled_rows(raw_rows: Iterable[list[str]]) -> Iterator[Row]:
     for number, raw_cells in enumerate(raw_rows, start=1):
+        if number > MAX_ROW_NUMBER:
+            message = f"The file has over {MAX_ROW_NUMBER} rows, counting empty ones."
+            raise ApiError(413, "import_too_many_rows", message)
         if not any(raw_cells):
             continue
         if any(raw_cells[MAX_COLUMN_COUNT:]):

@@ -10,13 +10,19 @@ from swath.errors import ApiError
 
 DELIMITERS = (",", ";", "\t", "|")
 # A short file gives too little evidence to choose among all encodings.
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The whole file must decode, but only this much is scored as prose. Scoring names and codes made
+# valid UTF-8 lose to Windows-1252.
+SCORED_BYTE_COUNT = 16
 
 
 def decode_text(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, steps=1, chunk_size=SCORED_BYTE_COUNT, threshold=1.0
+    ).best()
     if match is None or "\x00" in str(match):
-        raise ApiError(422, "import_file_unreadable", "The file is not CSV, TSV or XLSX.")
+        message = "The file is neither XLSX nor text in UTF-8, Windows-1252 or UTF-16 with a byte order mark."
+        raise ApiError(422, "import_file_unreadable", message)
     return str(match)
 
 

@@ -10,12 +10,11 @@ from typing import Any
 import openpyxl
 
 from swath.errors import ApiError
-from swath.yard_import.limits import MAX_EXPANDED_WORKBOOK_BYTES, MAX_SHEET_COUNT
+from swath.yard_import.limits import MAX_EXPANDED_WORKBOOK_BYTES, MAX_SHEET_CELL_COUNT, MAX_SHEET_COUNT
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of .xls files and of password-protected .xlsx files.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-LAST_EXCEL_ROW_NUMBER = 1_048_576
 _ZERO_PADDED_FORMAT = re.compile(r"0{2,20}")
 
 
@@ -52,9 +51,13 @@ def read_worksheet_rows(worksheet: Any) -> Iterator[list[str]]:
     with _translate_workbook_errors():
         # Some programs declare dimensions that would cut off rows.
         worksheet.reset_dimensions()
-        for row_number, cells in enumerate(worksheet.iter_rows(), start=1):
-            if row_number > LAST_EXCEL_ROW_NUMBER:
-                raise ValueError(f"row number exceeds {LAST_EXCEL_ROW_NUMBER}")
+        cell_count = 0
+        for cells in worksheet.iter_rows():
+            cell_count += len(cells)
+            if cell_count > MAX_SHEET_CELL_COUNT:
+                raise ApiError(
+                    413, "import_file_too_large", f"A sheet has over {MAX_SHEET_CELL_COUNT} cells."
+                )
             yield [_format_cell(cell) for cell in cells]
 
 

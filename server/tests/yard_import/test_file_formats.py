@@ -33,11 +33,12 @@ HEADER = ["Name", "Address"]
         pytest.param("Customers\nPrinted May 1, 2026\n\n" + CLEAN, id="title rows"),
         pytest.param(CLEAN.replace("Gate code", " GATE_CODE "), id="letter case"),
         pytest.param(CLEAN.replace("06001", "6001.0"), id="numeric ZIP code"),
+        pytest.param(CLEAN.replace("06001", "6 001"), id="ZIP code with a group separator"),
         pytest.param(CLEAN.replace("0093", '"=""0093"""'), id="text formula"),
         pytest.param(CLEAN + CLEAN.splitlines()[0], id="repeated header"),
         *(
             pytest.param(CLEAN.encode(encoding), id=encoding)
-            for encoding in ("utf-8-sig", "utf-16", "utf-16-le", "cp1252")
+            for encoding in ("utf-8-sig", "utf-16", "cp1252")
         ),
     ],
 )
@@ -53,6 +54,12 @@ def test_clean_file_keeps_accents_and_leading_zeros(admin):
         "8 Alder Road, Avon, CT 06001",
         "0093",
     )
+
+
+def test_utf_8_with_unusual_names_is_not_read_as_windows_1252(admin):
+    name = "茧弗肚从" * 3
+
+    assert preview_yards(admin, f"ClientName;PhysicalAddress\n{name};1 Elm St")[0]["name"] == name
 
 
 def test_row_numbers_count_the_title_and_empty_rows(admin):
@@ -116,6 +123,7 @@ def build_rows(row_count):
         pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1", "import_workbook_unsupported", id="xls"),
         pytest.param('Name,Address\n"A,1 Elm St\nB,2 Elm St\n', "import_row_malformed", id="open quote"),
         pytest.param(build_rows(5001), "import_too_many_rows", id="5001 rows"),
+        pytest.param("Address" + "\n" * 100_001, "import_too_many_rows", id="100,001 empty rows"),
         pytest.param("a," * 400, "import_too_many_columns", id="400 columns"),
         pytest.param(b"a" * (5 * 2**20 + 1), "import_file_too_large", id="over 5 MB"),
         pytest.param(build_archive(" " * 2**25), "import_file_too_large", id="expands to 32 MB"),
@@ -123,6 +131,14 @@ def build_rows(row_count):
 )
 def test_refusal_names_its_cause(admin, content, expected_code):
     assert post_preview(admin, content).json()["code"] == expected_code
+
+
+def test_small_workbook_that_spans_millions_of_empty_cells_is_refused(admin):
+    workbook = create_workbook(Yards=[HEADER])
+    for row_number in range(2, 200):
+        workbook["Yards"][f"XFD{row_number}"].number_format = "0"
+
+    assert post_preview(admin, encode_workbook(workbook)).json()["code"] == "import_file_too_large"
 
 
 def test_5000_rows_are_accepted(admin):

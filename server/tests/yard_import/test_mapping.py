@@ -44,6 +44,25 @@ UNKNOWN_TITLES = "Who,Where\nRuiz,8 Alder Road\n"
             'Client,Address,City,Zip\nAna Ruiz,"8 Alder Road, Avon, CT 6001",Avon,06001',
             id="whole address beside its parts",
         ),
+        pytest.param(
+            'Customer #,Customer,Street,Address\n1042,Ana Ruiz,8 Alder Road,"8 Alder Road, Avon, CT 06001"',
+            id="customer number, and the street twice",
+        ),
+        pytest.param(
+            "Client (required),E-mail address,Address (billing),Address (service),City,State,Zip\n"
+            "Ana Ruiz,ana@example.com,9 Oak St,8 Alder Road,Avon,CT,06001",
+            id="hints in parentheses",
+        ),
+        pytest.param(
+            "Client,Email Address,Lawn Address,City,State,Zip\n"
+            "Ana Ruiz,ana@example.com,8 Alder Road,Avon,CT,06001",
+            id="address with an unknown qualifier",
+        ),
+        pytest.param(
+            "First Name,Last Name,Business Street,Business City,Home Street,Home City,Home State,"
+            "Home Postal Code\nAna,Ruiz,9 Oak St,Hartford,8 Alder Road,Avon,CT,06001",
+            id="home and business groups",
+        ),
     ],
 )
 def test_export_layout_is_recognized(admin, content):

@@ -47,7 +47,7 @@ export function YardImportScreen(): JSX.Element {
   const pickButton = (
     <Button
       icon={FileSpreadsheet}
-      label={t(loaded || loadError ? 'yards.import.chooseAnother' : 'yards.import.choose')}
+      label={t(loadError ? 'yards.import.chooseAnother' : 'yards.import.choose')}
       onPress={yardImport.pickFile}
     />
   );
@@ -70,7 +70,7 @@ export function YardImportScreen(): JSX.Element {
     />
   );
   return (
-    <Screen isScrollable={false} header={header} footer={newCount > 0 ? saveButton : pickButton}>
+    <Screen isScrollable={false} header={header} footer={newCount > 0 && saveButton}>
       <ImportPreviewList
         loaded={loaded}
         errorMessage={loadError}

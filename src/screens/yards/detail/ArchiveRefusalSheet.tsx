@@ -43,7 +43,7 @@ export function ArchiveRefusalSheet({ jobs, onClose }: ArchiveRefusalSheetProps)
             key={job.id}
             title={capitalizeText(formatDate(job.date, 'long'))}
             subtitle={job.mowerName}
-            trailing={<JobStatusTag status={job.status} />}
+            tag={<JobStatusTag status={job.status} />}
             onPress={() => openJob(job)}
           />
         ))}

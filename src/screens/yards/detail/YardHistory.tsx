@@ -14,7 +14,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import type { Job } from '@typings/api';
 import { selectComparedPhotos } from '@utils/comparedPhotos';
 import { getMinutesBetween } from '@utils/dates';
-import { joinDetails } from '@utils/format';
+import { getFirstName, joinDetails } from '@utils/format';
 
 import { useYardHistory } from './useYardJobs';
 
@@ -80,7 +80,10 @@ function HistoryRow({ job }: { job: Job }): JSX.Element {
     <JobRow
       job={job}
       title={formatDate(job.date, 'withYear')}
-      subtitle={joinDetails(job.mowerName, minutes !== null && formatMinutes(minutes))}
+      subtitle={joinDetails(
+        getFirstName(job.mowerName),
+        minutes !== null && formatMinutes(minutes),
+      )}
       photoId={(after ?? before)?.id ?? null}
       onPress={() => navigation.navigate('JobReview', { jobId: job.id })}
     />

@@ -3,19 +3,23 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@components/common/AppText';
 import { Card } from '@components/common/Card';
 import { MapPanel } from '@components/common/MapPanel';
 import { ListItem } from '@components/lists/ListItem';
 import { useFormatters } from '@hooks/useFormatters';
 import type { Yard } from '@typings/api';
 import { toCoordinates } from '@utils/distance';
+import { getStreetLine } from '@utils/format';
 
 type YardLocationCardProps = { yard: Yard; onEdit: () => void };
 
 export function YardLocationCard({ yard, onEdit }: YardLocationCardProps): JSX.Element {
   const { t } = useTranslation();
   const { formatMeters } = useFormatters();
+  const { address, isPinConfirmed, radiusM } = yard;
   const pin = toCoordinates(yard);
+  const street = getStreetLine(address);
 
   return (
     <Card variant="flush">
@@ -23,25 +27,22 @@ export function YardLocationCard({ yard, onEdit }: YardLocationCardProps): JSX.E
         <MapPanel
           accessibilityLabel={t('yards.pin.map')}
           pin={pin}
-          circle={yard.isPinConfirmed ? { center: pin, radiusM: yard.radiusM } : undefined}
+          circle={isPinConfirmed ? { center: pin, radiusM } : undefined}
         />
       )}
-      {yard.isPinConfirmed ? (
-        <ListItem
-          icon={MapPinCheck}
-          tone="success"
-          title={yard.address}
-          subtitle={t('yards.detail.pinConfirmed', { radius: formatMeters(yard.radiusM) })}
-        />
-      ) : (
-        <ListItem
-          icon={MapPin}
-          tone="accent"
-          title={yard.address}
-          subtitle={t('yards.detail.pinUnconfirmed')}
-          onPress={onEdit}
-        />
-      )}
+      <ListItem
+        icon={isPinConfirmed ? MapPinCheck : MapPin}
+        tone={isPinConfirmed ? 'success' : 'accent'}
+        title={street}
+        subtitle={address.slice(street.length).replace(/^[,\s]+/, '')}
+        onPress={onEdit}
+      >
+        <AppText variant="metaStrong" color={isPinConfirmed ? 'successText' : 'accentText'}>
+          {isPinConfirmed
+            ? t('yards.detail.pinConfirmed', { radius: formatMeters(radiusM) })
+            : t('yards.detail.pinUnconfirmed')}
+        </AppText>
+      </ListItem>
     </Card>
   );
 }

@@ -8,16 +8,16 @@ import type { Job } from '@typings/api';
 import { DAYS_PER_WEEK, shiftDate } from '@utils/dates';
 import { listUnfinishedJobs } from '@utils/unfinishedJobs';
 
-/** The yard's jobs up to today, latest first. */
+/** The yard's started, completed and skipped jobs, latest first. */
 export function useYardHistory(yardId: string): UseInfiniteQueryResult<Job[]> {
   const api = useApi();
-  const today = useToday();
   return useInfiniteQuery({
-    queryKey: ['jobs', 'history', yardId, today],
-    queryFn: ({ pageParam }) => fetchYardJobs(api, { yardId, to: today, cursor: pageParam }),
+    queryKey: ['jobs', 'history', yardId],
+    queryFn: ({ pageParam }) => fetchYardJobs(api, { yardId, cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    select: data =>
+      data.pages.flatMap(page => page.items).filter(job => job.status !== 'scheduled'),
   });
 }
 

@@ -55,13 +55,15 @@ export function PinFields({ form, pin, lookupStatus }: PinFieldsProps): JSX.Elem
           )
         }
       />
-      <ChoiceField
-        label={t('yards.field.radius')}
-        hint={t('yards.form.radiusHint')}
-        options={radiiM.map(value => ({ value, label: formatMeters(value) }))}
-        value={radiusM}
-        onChange={value => form.setValue('radiusM', value)}
-      />
+      {pin && (
+        <ChoiceField
+          label={t('yards.field.radius')}
+          hint={t('yards.form.radiusHint')}
+          options={radiiM.map(value => ({ value, label: formatMeters(value) }))}
+          value={radiusM}
+          onChange={value => form.setValue('radiusM', value)}
+        />
+      )}
       {isConfirming && pin && (
         <ConfirmPinModal
           pin={pin}

@@ -9,9 +9,9 @@ import { SelectField } from '@components/inputs/SelectField';
 import { ListGroup } from '@components/lists/ListGroup';
 import { ListItem } from '@components/lists/ListItem';
 import { OptionSheet } from '@components/overlays/OptionSheet';
+import { useActiveMembers } from '@hooks/useActiveMembers';
 import { useDevice } from '@hooks/useDevice';
 import { useFormatters } from '@hooks/useFormatters';
-import { useSession } from '@hooks/useSession';
 import { useTeam } from '@hooks/useTeam';
 import { useToday } from '@hooks/useToday';
 import type { ValidatedForm } from '@hooks/useValidatedForm';
@@ -54,10 +54,9 @@ export function ScheduleFields({ form }: ScheduleFieldsProps): JSX.Element {
 
 function MowerField({ form }: ScheduleFieldsProps): JSX.Element {
   const { t } = useTranslation();
-  const { user } = useSession();
-  const members = useTeam().data ?? [{ ...user, status: 'active' }];
+  const activeMembers = useActiveMembers().data ?? [];
+  const mower = useTeam().data?.find(member => member.id === form.values.mowerId);
   const [isOpen, setIsOpen] = useState(false);
-  const mower = members.find(member => member.id === form.values.mowerId);
 
   return (
     <>
@@ -72,9 +71,10 @@ function MowerField({ form }: ScheduleFieldsProps): JSX.Element {
       {isOpen && (
         <OptionSheet
           title={t('yards.schedule.mower')}
-          options={members
-            .filter(member => member.status === 'active')
-            .map(member => ({ value: member.id, label: member.displayName ?? member.email }))}
+          options={activeMembers.map(member => ({
+            value: member.id,
+            label: member.displayName ?? member.email,
+          }))}
           value={form.values.mowerId}
           onSelect={mowerId => form.setValue('mowerId', mowerId)}
           onClose={() => setIsOpen(false)}

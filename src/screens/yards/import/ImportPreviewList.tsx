@@ -68,6 +68,9 @@ export function ImportPreviewList({
           message={t('yards.import.noAddress.message')}
         />
       )}
+      {hasAddress && listRows('new').length === 0 && (
+        <Callout icon={Copy} tone="neutral" title={t('yards.import.nothingNew')} />
+      )}
       <ImportSource {...source} />
       {hasAddress && (
         <SectionHeading title={t('yards.import.rows')} count={formatCount(rows.length)} />

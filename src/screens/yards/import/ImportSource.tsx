@@ -4,6 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@components/buttons/Button';
 import { ListGroup } from '@components/lists/ListGroup';
 import { ListItem } from '@components/lists/ListItem';
 import { OptionSheet } from '@components/overlays/OptionSheet';
@@ -25,6 +26,7 @@ export function ImportSource({ loaded, onPickFile, onReload }: ImportSourceProps
   const [openSheet, setOpenSheet] = useState<'worksheet' | 'mapping' | null>(null);
   const { document, preview } = loaded;
   const { sheetName, sheetNames, mapping } = preview;
+  const hasAddress = hasAddressColumn(mapping);
   const mappedFields = IMPORT_FIELDS.filter(field => mapping[field]?.length);
 
   return (
@@ -44,14 +46,22 @@ export function ImportSource({ loaded, onPickFile, onReload }: ImportSourceProps
             onPress={() => setOpenSheet('worksheet')}
           />
         )}
-        <ListItem
+        {hasAddress && (
+          <ListItem
+            icon={Columns3}
+            title={t('yards.import.mapping.title')}
+            subtitle={mappedFields.map(field => t(`yards.import.field.${field}`)).join(', ')}
+            onPress={() => setOpenSheet('mapping')}
+          />
+        )}
+      </ListGroup>
+      {!hasAddress && (
+        <Button
           icon={Columns3}
-          title={t('yards.import.mapping.title')}
-          subtitle={mappedFields.map(field => t(`yards.import.field.${field}`)).join(', ')}
-          isHighlighted={!hasAddressColumn(mapping)}
+          label={t('yards.import.mapping.title')}
           onPress={() => setOpenSheet('mapping')}
         />
-      </ListGroup>
+      )}
       {openSheet === 'worksheet' && (
         <OptionSheet
           title={t('yards.import.sheet')}

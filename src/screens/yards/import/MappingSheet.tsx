@@ -1,8 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/buttons/Button';
-import { SelectField } from '@components/inputs/SelectField';
+import { StatusTag } from '@components/common/StatusTag';
+import { ListGroup } from '@components/lists/ListGroup';
+import { ListItem } from '@components/lists/ListItem';
 import { ModalSheet } from '@components/overlays/ModalSheet';
 import { OptionSheet } from '@components/overlays/OptionSheet';
 import {
@@ -53,15 +57,26 @@ export function MappingSheet({ preview, onApply, onClose }: MappingSheetProps): 
         />
       }
     >
-      {columns.map(column => (
-        <SelectField
-          key={column.index}
-          label={column.title}
-          value={getFieldLabel(findMappedField(mapping, column.index))}
-          hint={t('yards.import.mapping.sample', { sample: column.sample })}
-          onPress={() => setOpenColumn(column)}
-        />
-      ))}
+      <ListGroup>
+        {columns.map(column => {
+          const field = findMappedField(mapping, column.index);
+          return (
+            <ListItem
+              key={column.index}
+              title={column.title}
+              subtitle={column.sample}
+              tag={
+                <StatusTag
+                  icon={field ? Check : Minus}
+                  tone={field ? 'success' : 'neutral'}
+                  label={getFieldLabel(field)}
+                />
+              }
+              onPress={() => setOpenColumn(column)}
+            />
+          );
+        })}
+      </ListGroup>
       {openColumn && (
         <OptionSheet
           title={openColumn.title}

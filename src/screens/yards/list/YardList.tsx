@@ -52,7 +52,7 @@ export function YardList({ yards, onRefresh }: YardListProps): JSX.Element {
     <Column gap="sm">
       <SearchInput label={t('yards.search')} value={query} onChangeText={setQuery} />
       {filters.length > 1 && (
-        <Row gap="xs" isWrapping>
+        <Row gap="sm" isWrapping>
           {filters.map(name => (
             <Chip
               key={name}

@@ -16,6 +16,9 @@ import { useLastMowedText } from '../useLastMowedText';
 
 type YardRowProps = { yard: Yard };
 
+// Every yard of a company has much the same ending, which would wrap each row.
+const STATE_AND_ZIP_CODE = /,? [A-Z]{2} \d{5}(-\d{4})?$/;
+
 export const YardRow = memo(function YardRow({ yard }: YardRowProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +29,7 @@ export const YardRow = memo(function YardRow({ yard }: YardRowProps): JSX.Elemen
       icon={yard.archived ? Archive : House}
       tone={yard.archived ? 'neutral' : 'primary'}
       title={yard.name}
-      subtitle={yard.address}
+      subtitle={yard.address.replace(STATE_AND_ZIP_CODE, '')}
       onPress={() => navigation.navigate('YardDetail', { yardId: yard.id })}
     >
       <Row gap="sm" isWrapping>
