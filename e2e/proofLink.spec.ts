@@ -37,13 +37,13 @@ test('a link shared from Job Review opens signed out with both photos', async ({
   await expectBothPhotos(page);
 });
 
-test('a link turned off in Job Review is refused', async ({ company, openPhone, page }) => {
+test('a link revoked in Job Review is refused', async ({ company, openPhone, page }) => {
   const link = await createLink(company);
   const phone = await openPhone(company.admin);
   await phone.navigate('JobReview', { jobId: link.jobId });
 
-  await phone.tap('Turn off');
-  await phone.tap('Turn off link');
+  await phone.tap('Revoke');
+  await phone.tap('Revoke link');
   await expect(phone.getText('No active links')).toBeVisible();
   await page.goto(link.url);
 

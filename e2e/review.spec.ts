@@ -21,6 +21,25 @@ async function dragHorizontally(
   await mouse.up();
 }
 
+/** Moves two fingers apart from the center of the screen. Playwright itself has only one. */
+async function spreadFingers({ page }: Phone): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const { width, height } = page.viewportSize()!;
+  const getTouchPoints = (offset: number): { x: number; y: number }[] =>
+    [-offset, offset].map(x => ({ x: width / 2 + x, y: height / 2 }));
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(30),
+  });
+  for (let offset = 40; offset <= 150; offset += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(offset),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test.describe('Needs review', () => {
   test('reviewing one job leads to the next, and the last to an empty list', async ({
     company,
@@ -122,6 +141,15 @@ test.describe('photo viewer', () => {
     await dragHorizontally(phone, phone.getByRole('img', 'Before photo'), 0.9, 0.1);
 
     await expect(phone.getByRole('heading', 'After photo')).toBeVisible();
+  });
+
+  test('a pinch enlarges the photo', async () => {
+    const image = phone.getByRole('img', 'Before photo').locator('img').first();
+    const { width } = (await image.boundingBox())!;
+
+    await spreadFingers(phone);
+
+    await expect.poll(async () => (await image.boundingBox())!.width).toBeGreaterThan(1.5 * width);
   });
 
   test('a double tap enlarges the photo', async () => {

@@ -49,7 +49,11 @@ async function exportRows(rows, { downloadError, ...options } = {}) {
     files,
     t,
     formatters,
-    pdf: { createPdf: async ({ html, destination }) => void (documents[destination] = html) },
+    pdf: {
+      createPdf: async ({ html, destination }) => {
+        documents[destination] = html;
+      },
+    },
     filter: { from: '2027-06-01', to: '2027-06-30' },
     heading: { companyName: 'Maple Ridge', description: 'June', timeZone: 'America/Chicago' },
     signal: new AbortController().signal,

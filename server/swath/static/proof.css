@@ -29,6 +29,8 @@ dt, .reading dd, .method { color: var(--text-secondary); font-size: 0.8125rem; }
 .reading .outside { color: var(--danger); }
 
 footer { display: grid; justify-items: center; gap: 4px; padding-top: 8px; }
+.actions { display: flex; flex-wrap: wrap; gap: 10px; width: 100%; margin-bottom: 8px; }
+.actions .button { flex: 1 1 150px; padding-inline: 8px; font-size: 0.9375rem; text-align: center; }
 .credit { display: flex; align-items: center; gap: 8px; font-size: 0.8125rem; font-weight: 800; }
 
 @media screen {
@@ -65,5 +67,5 @@ footer { display: grid; justify-items: center; gap: 4px; padding-top: 8px; }
   .photo-grid { grid-template-columns: repeat(3, 1fr); }
   .reading { padding-top: 0; }
   .card, .photo, .verdict, footer { break-inside: avoid; }
-  input, .button { display: none; }
+  input, .actions { display: none; }
 }
