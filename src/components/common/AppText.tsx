@@ -10,7 +10,7 @@ type AppTextProps = Omit<TextProps, 'style'> & {
   align?: 'left' | 'center' | 'right';
 };
 
-const SHRINKABLE = { flexShrink: 1 };
+const SHRINKABLE = { flexShrink: 1, maxWidth: '100%' } as const;
 
 export function AppText({
   variant = 'body',

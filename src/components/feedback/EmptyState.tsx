@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@components/common/AppText';
 import type { IconComponent } from '@components/common/Icon';
 import { IconTile } from '@components/common/IconTile';
-import { Column } from '@components/layout/Stack';
+import { Column, Row } from '@components/layout/Stack';
 import type { Tone } from '@theme/colors';
 import { spacing } from '@theme/metrics';
 
@@ -29,8 +29,10 @@ export function EmptyState({
 }: EmptyStateProps): JSX.Element {
   return (
     <View style={[styles.state, !isCompact && styles.expanded]}>
-      <Column gap={isCompact ? 'md' : 'lg'} align="center">
-        <IconTile icon={icon} tone={tone} size={isCompact ? 'medium' : 'large'} />
+      <Column gap={isCompact ? 'md' : 'lg'}>
+        <Row justify="center">
+          <IconTile icon={icon} tone={tone} size={isCompact ? 'medium' : 'large'} />
+        </Row>
         <Column gap="xs">
           <AppText role="heading" variant={isCompact ? 'header' : 'title'} align="center">
             {title}

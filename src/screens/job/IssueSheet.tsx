@@ -16,10 +16,12 @@ import { ListItem } from '@components/lists/ListItem';
 import { ModalSheet } from '@components/overlays/ModalSheet';
 import { PhotoThumbnail } from '@components/proof/PhotoThumbnail';
 import { useAsyncAction } from '@hooks/useAsyncAction';
+import { useDevice } from '@hooks/useDevice';
 import { useSnackbar } from '@hooks/useSnackbar';
 import { useValidatedForm } from '@hooks/useValidatedForm';
 import { useWrites } from '@hooks/useWrites';
 import type { IssueDraft } from '@navigation/types';
+import { discardProofPhoto } from '@services/capture/proofPhoto';
 import type { IssueType, Job } from '@typings/api';
 import { getStreetLine } from '@utils/format';
 import { canAddPhoto, createJobTextSchema } from '@utils/jobRules';
@@ -34,6 +36,7 @@ export function IssueSheet({ job, draft, onClose }: IssueSheetProps): JSX.Elemen
   const { t } = useTranslation();
   const { reportIssue } = useWrites();
   const showSnackbar = useSnackbar();
+  const device = useDevice();
   const camera = useCamera();
   const [photo, setPhoto] = useState(draft?.photo);
 
@@ -61,6 +64,13 @@ export function IssueSheet({ job, draft, onClose }: IssueSheetProps): JSX.Elemen
     setPhoto((await camera.takePhoto(request)) ?? undefined);
   });
 
+  function removePhoto(): void {
+    if (photo) {
+      void discardProofPhoto(device, photo.id);
+    }
+    setPhoto(undefined);
+  }
+
   const photoControl = canAddPhoto(job.photos, 'issue') ? (
     <Button
       variant="secondary"
@@ -79,7 +89,10 @@ export function IssueSheet({ job, draft, onClose }: IssueSheetProps): JSX.Elemen
     <ModalSheet
       title={t('job.issue.report')}
       subtitle={getStreetLine(job.yard.address)}
-      onClose={onClose}
+      onClose={() => {
+        removePhoto();
+        onClose();
+      }}
       hasUnsavedChanges={form.values.text !== '' || photo !== undefined}
       footer={
         <Button label={t('job.issue.send')} isBusy={form.isSubmitting} onPress={form.submit} />
@@ -113,7 +126,7 @@ export function IssueSheet({ job, draft, onClose }: IssueSheetProps): JSX.Elemen
                 variant="plain"
                 icon={Trash}
                 label={t('job.issue.removePhoto')}
-                onPress={() => setPhoto(undefined)}
+                onPress={removePhoto}
               />
             }
           />
