@@ -35,8 +35,8 @@ def draw_sky(draw: ImageDraw, random: Random) -> None:
     for _ in range(4):
         cloud_x, cloud_y = random.uniform(0, WIDTH), random.uniform(50, 230)
         for _ in range(45):
-            x, y = random.gauss(cloud_x, 75), random.gauss(cloud_y, 12)
-            draw.ellipse((x - 60, y - 20, x + 60, y + 20), (255, 255, 255, 26))
+            left, top = random.gauss(cloud_x, 75) - 60, random.gauss(cloud_y, 12) - 20
+            draw.ellipse((left, top, left + 120, top + 40), (255, 255, 255, 26))
 
 
 def draw_foliage(

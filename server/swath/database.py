@@ -33,7 +33,8 @@ def create_engine(database_url: str, *, pool_size: int = 5) -> AsyncEngine:
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        # The time zone is that of timestamps which a statement renders as JSON.
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"timezone": "UTC"}},
         # Keeps gate codes and password hashes out of logged exceptions.
         hide_parameters=True,
     )
@@ -73,7 +74,8 @@ async def get_database(request: Request) -> Database:
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield a session that commits when the endpoint returns and rolls back when it raises.
 
-    A GET runs in autocommit mode, which saves the round trips of BEGIN and COMMIT.
+    A GET runs in autocommit mode, which saves the round trips of BEGIN and COMMIT. An unchanged route poll
+    never uses its session, and skips the work of ending it.
     """
     database: Database = request.app.state.database
     create_session = (
@@ -82,9 +84,11 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     session = create_session()
     try:
         yield session
-        await session.commit()
+        if session.in_transaction():
+            await session.commit()
     finally:
-        await session.close()
+        if session.in_transaction():
+            await session.close()
 
 
 # For work that outlives the endpoint function, such as a streamed response.

@@ -51,12 +51,16 @@ BOUNDARY_VALUES = [
     *["2027-01-01T00:00:00", "00000000-0000-0000-0000-000000000000", "0001-01-01_" + "0" * 32],
     *[None, True, [], {}, [None], {"\ud800": "\0"}],
 ]
-HOSTILE_VALUES = st.sampled_from(BOUNDARY_VALUES) | st.one_of(
+RANDOM_VALUES = st.one_of(
     st.text(st.characters(exclude_categories=())),
     st.integers(),
     st.floats(),
     st.dates().map(str),
     st.datetimes().map(lambda timestamp: f"{timestamp.isoformat()}Z"),
+)
+# `|` would flatten the alternatives, and leave the boundary values only one draw in six.
+HOSTILE_VALUES = st.sampled_from([st.sampled_from(BOUNDARY_VALUES), RANDOM_VALUES]).flatmap(
+    lambda values: values
 )
 
 

@@ -137,9 +137,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_password_resets")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_password_resets_token_hash")),
     )
-    op.create_index(
-        op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
-    )
+    op.create_index(op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False)
     op.create_table(
         "routes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -164,9 +162,7 @@ def upgrade() -> None:
         sa.Column("first_date", sa.Date(), nullable=False),
         sa.Column("is_paused", sa.Boolean(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["mower_id"], ["users.id"], name=op.f("fk_yard_schedules_mower_id")
-        ),
+        sa.ForeignKeyConstraint(["mower_id"], ["users.id"], name=op.f("fk_yard_schedules_mower_id")),
         sa.ForeignKeyConstraint(["yard_id"], ["yards.id"], name=op.f("fk_yard_schedules_yard_id")),
         sa.PrimaryKeyConstraint("yard_id", name=op.f("pk_yard_schedules")),
     )
@@ -230,9 +226,7 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'in_progress'"),
     )
-    op.create_index(
-        op.f("ix_jobs_mower_id_date_id"), "jobs", ["mower_id", "date", "id"], unique=False
-    )
+    op.create_index(op.f("ix_jobs_mower_id_date_id"), "jobs", ["mower_id", "date", "id"], unique=False)
     op.create_index(op.f("ix_jobs_org_id_date_id"), "jobs", ["org_id", "date", "id"], unique=False)
     op.create_index(op.f("ix_jobs_route_id"), "jobs", ["route_id"], unique=False)
     op.create_index(
@@ -249,9 +243,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("flagged AND verified_at IS NULL"),
     )
-    op.create_index(
-        op.f("ix_jobs_yard_id_date_id"), "jobs", ["yard_id", "date", "id"], unique=False
-    )
+    op.create_index(op.f("ix_jobs_yard_id_date_id"), "jobs", ["yard_id", "date", "id"], unique=False)
     op.create_table(
         "job_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -313,13 +305,9 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["created_by"], ["users.id"], name=op.f("fk_proof_links_created_by")
-        ),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_proof_links_created_by")),
         sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_proof_links_job_id")),
-        sa.ForeignKeyConstraint(
-            ["org_id"], ["organizations.id"], name=op.f("fk_proof_links_org_id")
-        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_proof_links_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_proof_links")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_proof_links_token_hash")),
     )
@@ -330,9 +318,7 @@ def upgrade() -> None:
         sa.Column("job_id", sa.Uuid(), nullable=False),
         sa.Column(
             "type",
-            sa.Enum(
-                "gate_locked", "dog", "obstacle", "damage", "weather", "other", native_enum=False
-            ),
+            sa.Enum("gate_locked", "dog", "obstacle", "damage", "weather", "other", native_enum=False),
             nullable=False,
         ),
         sa.Column("text", sa.Text(), nullable=False),
@@ -357,9 +343,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.drop_index(
-        "ix_issues_open", table_name="issues", postgresql_where=sa.text("status = 'open'")
-    )
+    op.drop_index("ix_issues_open", table_name="issues", postgresql_where=sa.text("status = 'open'"))
     op.drop_index(op.f("ix_issues_job_id"), table_name="issues")
     op.drop_table("issues")
     op.drop_index(op.f("ix_proof_links_job_id"), table_name="proof_links")

@@ -1,7 +1,6 @@
 """Reads jobs with their yard, photos, notes and issues in one statement, whatever their number."""
 
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -12,7 +11,7 @@ from sqlalchemy.orm import aliased
 from swath.auth.dependencies import Caller
 from swath.jobs import schemas
 from swath.jobs.access import IS_UNFINISHED
-from swath.json_queries import select_json_list, select_json_object
+from swath.json_queries import select_json_list, select_json_object, select_json_text
 from swath.models import Issue, Job, JobEvent, Note, Photo, User, Yard
 from swath.timestamps import get_today
 
@@ -67,11 +66,11 @@ COLUMNS = dict(Job.__table__.columns.items()) | DERIVED_COLUMNS
 SELECT_JOBS = select(*(COLUMNS[name].label(name) for name in schemas.Job.model_fields)).join_from(Job, User)
 
 # Built once: constructing a statement of this size takes longer than running it.
-SELECT_JOBS_BY_ROUTE = SELECT_JOBS.where(
-    Job.route_id == any_(bindparam("ids")), Job.removed_at.is_(None)
-).order_by(Job.sequence)
-SELECT_JOBS_BY_ID = SELECT_JOBS.where(Job.id == any_(bindparam("ids"))).order_by(
-    Job.date.desc(), Job.id.desc()
+SELECT_JOBS_BY_ROUTE = select_json_text(
+    SELECT_JOBS.where(Job.route_id == any_(bindparam("ids")), Job.removed_at.is_(None)).order_by(Job.sequence)
+)
+SELECT_JOBS_BY_ID = select_json_text(
+    SELECT_JOBS.where(Job.id == any_(bindparam("ids"))).order_by(Job.date.desc(), Job.id.desc())
 )
 
 
@@ -84,11 +83,11 @@ def hide_expired_gate_codes(jobs: list[schemas.Job], *, caller: Caller) -> None:
 
 
 async def fetch_jobs(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]], *, caller: Caller, ids: list[UUID]
+    session: AsyncSession, statement: Select[str], *, caller: Caller, ids: list[UUID]
 ) -> list[schemas.Job]:
     connection = await session.connection()
     rows = await connection.execute(statement, {"ids": ids})
-    jobs = JOB_LIST_ADAPTER.validate_python([row._asdict() for row in rows], by_alias=False, by_name=True)
+    jobs = JOB_LIST_ADAPTER.validate_json(rows.scalar_one(), by_alias=False, by_name=True)
     if not caller.is_admin:
         hide_expired_gate_codes(jobs, caller=caller)
     return jobs

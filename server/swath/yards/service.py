@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from swath.auth.dependencies import Caller
 from swath.errors import ApiError, build_not_found_error, build_validation_error
 from swath.jobs.access import IS_UNFINISHED
-from swath.json_queries import select_json_object
+from swath.json_queries import select_json_object, select_json_text
 from swath.models import Job, User, Yard, YardSchedule
 from swath.revisions import increment_organization_revision
 from swath.timestamps import clamp_to_now, is_stale
@@ -46,8 +46,8 @@ async def load_yards(
     )
     if yard_id is not None:
         statement = statement.where(Yard.id == yard_id)
-    rows = await session.execute(statement)
-    return YARD_LIST_ADAPTER.validate_python([row._asdict() for row in rows], by_alias=False, by_name=True)
+    rows = await session.execute(select_json_text(statement))
+    return YARD_LIST_ADAPTER.validate_json(rows.scalar_one(), by_alias=False, by_name=True)
 
 
 async def save_yard(
