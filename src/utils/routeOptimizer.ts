@@ -14,7 +14,7 @@ type Direction = 1 | -1;
 const DIRECTIONS: Direction[] = [1, -1];
 const NEIGHBOR_COUNT = 12;
 const MAX_SEGMENT_LENGTH = 3;
-const RESTARTS_PER_NODE = 12;
+const MIN_RESTART_COUNT = 100;
 /** A restart may continue from a tour this much longer than the best, to leave a local optimum. */
 const ACCEPTED_EXCESS_RATIO = 0.02;
 const SLICE_DURATION_MS = 12;
@@ -67,7 +67,7 @@ function* searchOrders(distances: number[][], options: OrderOptions): Generator<
   // The virtual node's negative edge is not part of the distance that the ratio applies to.
   const virtualCost = options.isRoundTrip ? 0 : graph.costs[0]![nodeCount - 1]!;
 
-  const restartCount = RESTARTS_PER_NODE * nodeCount;
+  const restartCount = MIN_RESTART_COUNT + nodeCount ** 2 / 4;
   for (let restartIndex = 0; restartIndex < restartCount; restartIndex++) {
     yield;
     const { tour, changedNodes } = applyDoubleBridge(current, getRandomIndex);

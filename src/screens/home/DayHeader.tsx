@@ -11,6 +11,7 @@ import { GradientHeader } from '@components/headers/GradientHeader';
 import { RouteProgressBar } from '@components/jobs/RouteProgressBar';
 import { useDevice } from '@hooks/useDevice';
 import { useFormatters } from '@hooks/useFormatters';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { useSession } from '@hooks/useSession';
 import { useToday } from '@hooks/useToday';
 import type { Job } from '@typings/api';
@@ -35,9 +36,12 @@ export function DayHeader({ date, jobs, onSelectDate, onMoveDay }: DayHeaderProp
   const { formatDate, formatCount } = useFormatters();
   const { organization } = useSession();
   const { DatePicker } = useDevice();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  // The month is abbreviated so that the title keeps to one line on every date.
+  const title = `${formatDate(date, isNarrow ? 'weekdayShort' : 'weekday')}, ${formatDate(date, 'short')}`;
   const counts = countJobs(jobs ?? []);
   const figures = FIGURE_NAMES.map(name => ({
     value: jobs ? formatCount(counts[name]) : UNKNOWN_VALUE,
@@ -49,7 +53,7 @@ export function DayHeader({ date, jobs, onSelectDate, onMoveDay }: DayHeaderProp
     <>
       <GradientHeader
         eyebrow={organization.name}
-        title={capitalizeText(formatDate(date, 'long'))}
+        title={capitalizeText(title)}
         actions={
           <>
             <IconButton

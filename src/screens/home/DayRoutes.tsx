@@ -5,12 +5,12 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextButton } from '@components/buttons/TextButton';
 import { Card } from '@components/common/Card';
 import { SectionHeading } from '@components/common/SectionHeading';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { QueryContent } from '@components/feedback/QueryContent';
-import { ListGroup } from '@components/lists/ListGroup';
-import { ListItem } from '@components/lists/ListItem';
+import { Row } from '@components/layout/Stack';
 import type { useRoutes } from '@hooks/useRoutes';
 import { useTeam } from '@hooks/useTeam';
 import type { IsoDate } from '@utils/dates';
@@ -34,11 +34,17 @@ export function DayRoutes({ date, query, isSettingUp, onNewRoute }: DayRoutesPro
 
   return (
     <>
-      <SectionHeading
-        title={t('home.routes')}
-        count={routes.length || undefined}
-        action={{ label: t('home.newRoute.title'), icon: Plus, onPress: onNewRoute }}
-      />
+      <Row gap="none" justify="space-between" isWrapping>
+        <SectionHeading title={t('home.routes')} count={routes.length || undefined} />
+        <Row gap="lg" isWrapping>
+          <TextButton
+            icon={CalendarRange}
+            label={t('plan.week.title')}
+            onPress={() => navigation.navigate('PlanWeek', { date })}
+          />
+          <TextButton icon={Plus} label={t('home.newRoute.title')} onPress={onNewRoute} />
+        </Row>
+      </Row>
       <QueryContent query={query} skeleton={<RouteCardsSkeleton />}>
         {() =>
           routes.length === 0 ? (
@@ -61,14 +67,6 @@ export function DayRoutes({ date, query, isSettingUp, onNewRoute }: DayRoutesPro
           )
         }
       </QueryContent>
-      <ListGroup>
-        <ListItem
-          icon={CalendarRange}
-          title={t('plan.week.title')}
-          subtitle={t('home.planWeekHint')}
-          onPress={() => navigation.navigate('PlanWeek', { date })}
-        />
-      </ListGroup>
     </>
   );
 }

@@ -34,7 +34,7 @@ export function SetupChecklist({ steps, onNewRoute }: SetupChecklistProps): JSX.
     <>
       <SectionHeading
         title={t('home.setup.title')}
-        count={t('common.progress', { done: doneCount, total: items.length })}
+        count={t('home.setup.progress', { done: doneCount, total: items.length })}
       />
       <ListGroup>
         {items.map((item, index) => {

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { JSX } from 'react';
+import { useDeferredValue, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -28,7 +28,7 @@ type RouteContentProps = {
   onOpenStopMenu: (stop: Stop) => void;
 };
 
-const MAP_CARD_HEIGHT = 258;
+const MAP_CARD_HEIGHT = 274;
 
 export function RouteContent({
   draft,
@@ -41,6 +41,8 @@ export function RouteContent({
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { stops, setOrder, routesQuery } = draft;
   const { data: routes, error, isLoading, refetch } = routesQuery;
+  // The draggable rows are slow to mount, so the rest of the screen appears first.
+  const isListReady = useDeferredValue(true, false);
   const addAction = { label: t('route.addYards'), icon: Plus, onPress: onAddYards };
 
   return (
@@ -90,12 +92,16 @@ export function RouteContent({
             count={stops.length}
             action={isMowerDeactivated ? undefined : addAction}
           />
-          <StopList
-            stops={stops}
-            scrollRef={scrollRef}
-            onReorder={setOrder}
-            onOpenMenu={onOpenStopMenu}
-          />
+          {isListReady ? (
+            <StopList
+              stops={stops}
+              scrollRef={scrollRef}
+              onReorder={setOrder}
+              onOpenMenu={onOpenStopMenu}
+            />
+          ) : (
+            <ListSkeleton />
+          )}
         </>
       )}
     </Animated.ScrollView>

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type JSX } from 'react';
+import { useCallback, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/buttons/Button';
@@ -10,12 +10,13 @@ import { Screen } from '@components/layout/Screen';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useFormatters } from '@hooks/useFormatters';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { useSession } from '@hooks/useSession';
 import { useSnackbar } from '@hooks/useSnackbar';
 import { useTeam } from '@hooks/useTeam';
 import type { ScreenProps } from '@navigation/types';
 import { capitalizeText, getFirstName, joinDetails } from '@utils/format';
-import { findRoute } from '@utils/routeDraft';
+import { findRoute, type Stop } from '@utils/routeDraft';
 
 import { RouteContent } from './RouteContent';
 import { RouteSheets, type RouteSheet } from './RouteSheets';
@@ -26,10 +27,12 @@ export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>): JSX.El
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { user } = useSession();
+  const isNarrow = useIsNarrow();
   const showSnackbar = useSnackbar();
   const draft = useRouteDraft(mowerId, date);
   const { discardModal, leaveScreen } = useDiscardGuard(draft.hasUnsavedChanges);
   const [openSheet, setOpenSheet] = useState<RouteSheet | null>(null);
+  const openStopMenu = useCallback((stop: Stop) => setOpenSheet({ name: 'stopMenu', stop }), []);
 
   const member = useTeam().data?.find(({ id }) => id === mowerId);
   const mowerName =
@@ -51,7 +54,7 @@ export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>): JSX.El
         <ScreenHeader
           title={mowerName || t('route.title')}
           subtitle={joinDetails(
-            capitalizeText(formatDate(date, 'long')),
+            capitalizeText(formatDate(date, isNarrow ? 'medium' : 'long')),
             stopCount > 0 && t('route.yardCount', { count: stopCount }),
           )}
           actions={
@@ -82,7 +85,7 @@ export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>): JSX.El
         draft={draft}
         isMowerDeactivated={isDeactivated}
         onAddYards={() => setOpenSheet({ name: 'yardPicker' })}
-        onOpenStopMenu={stop => setOpenSheet({ name: 'stopMenu', stop })}
+        onOpenStopMenu={openStopMenu}
       />
       {openSheet && (
         <RouteSheets

@@ -1,6 +1,6 @@
 import RouteIcon from 'lucide-react-native/icons/route';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type JSX } from 'react';
+import { useMemo, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -20,7 +20,7 @@ import { getPathLengthM, isStopLocated, shortenRoute } from '@utils/shortenRoute
 type RouteMapCardProps = { stops: Stop[]; onReorder: (yardIds: string[]) => void };
 type Shortening = { previousYardIds: string[]; yardIds: string[]; summary: string };
 
-const MAP_HEIGHT = 184;
+const MAP_HEIGHT = 200;
 const MIN_STOP_COUNT_TO_SHORTEN = 3;
 /** Smaller savings display as "0.0 mi". */
 const MIN_REPORTED_SAVING_M = 81;
@@ -44,7 +44,7 @@ export function RouteMapCard({ stops, onReorder }: RouteMapCardProps): JSX.Eleme
   const { formatMiles } = useFormatters();
   const showSnackbar = useSnackbar();
   const [lastShortening, setLastShortening] = useState<Shortening | null>(null);
-  const markers = createMarkers(stops);
+  const markers = useMemo(() => createMarkers(stops), [stops]);
   const unlocatedCount = stops.length - markers.length;
   // Undo is offered until the order changes again.
   const shortening =

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -22,7 +22,13 @@ const DRAG_ACTIVATION_DELAY_MS = 120;
 
 const getStopKey = (stop: Stop): string => stop.yardId;
 
-export function StopList({ stops, scrollRef, onReorder, onOpenMenu }: StopListProps): JSX.Element {
+/** Memoized, because the rows are not virtualized and opening a sheet must not render them. */
+export const StopList = memo(function StopListView({
+  stops,
+  scrollRef,
+  onReorder,
+  onOpenMenu,
+}: StopListProps): JSX.Element {
   const { haptics } = useDevice();
   return (
     <View style={styles.card}>
@@ -44,7 +50,7 @@ export function StopList({ stops, scrollRef, onReorder, onOpenMenu }: StopListPr
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Unlike a flush `Card`, this does not clip, so the dragged row can extend past it.

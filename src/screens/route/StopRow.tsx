@@ -13,6 +13,7 @@ import { Icon } from '@components/common/Icon';
 import { PressableSurface } from '@components/common/PressableSurface';
 import { StopNumber } from '@components/jobs/StopNumber';
 import { Column } from '@components/layout/Stack';
+import { useIsNarrow } from '@hooks/useIsNarrow';
 import { colors } from '@theme/colors';
 import { radii, sizes, spacing } from '@theme/metrics';
 import { shadows } from '@theme/surfaces';
@@ -28,6 +29,7 @@ export function StopRow({ stop, sequence, onOpenMenu }: StopRowProps): JSX.Eleme
   const navigation = useNavigation();
   const { activationAnimationProgress } = useItemContext();
   const dragStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.value }));
+  const isNarrow = useIsNarrow();
   const { job } = stop;
 
   return (
@@ -51,23 +53,26 @@ export function StopRow({ stop, sequence, onOpenMenu }: StopRowProps): JSX.Eleme
           {job && <StopTags job={job} />}
         </Column>
       </PressableSurface>
-      <IconButton
-        variant="plain"
-        icon={Ellipsis}
-        label={t('route.stop.menu', { name: stop.name })}
-        onPress={() => onOpenMenu(stop)}
-      />
-      <Sortable.Handle>
-        <View testID="drag-handle" style={styles.handle}>
-          <Icon icon={GripVertical} color="textMuted" />
-        </View>
-      </Sortable.Handle>
+      <View style={!isNarrow && styles.controlRow}>
+        <IconButton
+          variant="plain"
+          icon={Ellipsis}
+          label={t('route.stop.menu', { name: stop.name })}
+          onPress={() => onOpenMenu(stop)}
+        />
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon icon={GripVertical} color="textMuted" />
+          </View>
+        </Sortable.Handle>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  controlRow: { flexDirection: 'row' },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   dragSurface: {
     ...StyleSheet.absoluteFill,
@@ -92,6 +97,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.touchTarget,
-    height: sizes.listItem,
+    height: sizes.touchTarget,
   },
 });

@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusTag } from '@components/common/StatusTag';
@@ -25,7 +25,7 @@ const TAG_APPEARANCES = {
   onOtherRoute: { icon: TriangleAlert, tone: 'accent' },
 } as const;
 
-export function YardOptionRow({
+export const YardOptionRow = memo(function YardOptionRowView({
   option,
   isSelected,
   isDisabled,
@@ -60,4 +60,4 @@ export function YardOptionRow({
       )}
     </ListItem>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useRoutes } from '@hooks/useRoutes';
 import { useWrites } from '@hooks/useWrites';
@@ -36,6 +36,10 @@ export function useRouteDraft(mowerId: string, date: IsoDate): RouteDraftState {
   );
   const yardsById = useMemo(() => new Map(yards?.map(yard => [yard.id, yard])), [yards]);
   const stops = useMemo(() => getStops(jobs, draft, yardsById), [jobs, draft, yardsById]);
+  const setOrder = useCallback(
+    (orderedYardIds: string[]) => setDraft(current => ({ ...current, orderedYardIds })),
+    [],
+  );
 
   return {
     routesQuery,
@@ -43,7 +47,7 @@ export function useRouteDraft(mowerId: string, date: IsoDate): RouteDraftState {
     hasUnsavedChanges: hasChanges(jobs, stops),
     addStops: yardIds => setDraft(current => addYards(current, yardIds)),
     removeStop: yardId => setDraft(current => removeYards(current, [yardId])),
-    setOrder: orderedYardIds => setDraft(current => ({ ...current, orderedYardIds })),
+    setOrder,
     async saveDraft() {
       const yardIds = stops.map(stop => stop.yardId);
       const removedYardIds = jobs.map(job => job.yardId).filter(id => !yardIds.includes(id));

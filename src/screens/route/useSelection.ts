@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 type Selection = {
   /** In the order in which they were selected. */
@@ -9,10 +9,10 @@ type Selection = {
 
 export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  return {
-    selectedIds,
-    setSelectedIds,
-    toggleId: id =>
+  const toggleId = useCallback(
+    (id: string) =>
       setSelectedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])),
-  };
+    [],
+  );
+  return { selectedIds, setSelectedIds, toggleId };
 }
