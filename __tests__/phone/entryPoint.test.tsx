@@ -31,9 +31,10 @@ jest.mock('@services/device/native/appConfig', () => ({
   createAppConfig: () => ({ apiUrl: 'https://swath.example.com', appVersion: '1.0.0' }),
 }));
 
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+
 test("a new installation's entry point renders the sign-in screen", async () => {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index');
   const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === appName)!;
   const PhoneApp = getComponent();
 
