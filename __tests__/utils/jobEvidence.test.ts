@@ -1,4 +1,4 @@
-import { listJobFixes, suggestPin } from '@utils/jobEvidence';
+import { getMarkerSide, listJobFixes, suggestPin } from '@utils/jobEvidence';
 
 import { buildCompletedJob, buildFix, YARD } from './reviewFixtures';
 
@@ -22,6 +22,17 @@ describe('listJobFixes', () => {
     const job = buildCompletedJob({ ...buildFix('start', 2000), yard: UNCONFIRMED_YARD });
 
     expect(listJobFixes(job)[0].isOutsideRadius).toBe(false);
+  });
+});
+
+describe('getMarkerSide', () => {
+  it.each([
+    [14, ['left', 'right']],
+    [420, [undefined, undefined]],
+  ])('gives fixes at 9 m and %s m the sides %p', (endDistanceM, expected) => {
+    const job = buildCompletedJob(buildFix('end', endDistanceM));
+
+    expect(listJobFixes(job).map(fix => getMarkerSide(fix, job))).toEqual(expected);
   });
 });
 

@@ -36,6 +36,23 @@ export function listJobFixes(job: Job): JobFix[] {
 }
 
 /**
+ * Returns the side of its coordinate on which to draw `fix`, when its marker would otherwise cover
+ * the other fix's on a map that also shows the yard's radius.
+ */
+export function getMarkerSide(fix: JobFix, job: Job): 'left' | 'right' | undefined {
+  const [start, end] = listJobFixes(job);
+  if (!start || !end) {
+    return undefined;
+  }
+  const mapExtentM = Math.max(job.yard.radiusM, start.distanceM ?? 0, end.distanceM ?? 0);
+  if (getDistanceM(start, end) > mapExtentM / 2) {
+    return undefined;
+  }
+  const westernMoment = start.lng <= end.lng ? 'start' : 'end';
+  return fix.moment === westernMoment ? 'left' : 'right';
+}
+
+/**
  * Returns the most accurate fix of `job` as a new pin for `yard`. Returns null without a reliable
  * fix, and when one of them already agrees with a confirmed pin.
  */

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@components/common/AppText';
 import { Card } from '@components/common/Card';
 import { FigureRow, type Figure } from '@components/common/FigureRow';
-import { Column } from '@components/layout/Stack';
 import { MapPanel } from '@components/common/MapPanel';
+import { Column } from '@components/layout/Stack';
 import { useFormatters } from '@hooks/useFormatters';
 import type { MapMarker } from '@services/device/types';
 import type { Job } from '@typings/api';
 import { getMinutesBetween } from '@utils/dates';
 import { toCoordinates } from '@utils/distance';
-import { listJobFixes, type JobFix } from '@utils/jobEvidence';
+import { getMarkerSide, listJobFixes, type JobFix } from '@utils/jobEvidence';
 
 /** Where the job was started and completed, against the yard's pin and radius at that time. */
 export function GpsEvidence({ job }: { job: Job }): JSX.Element | null {
@@ -27,6 +27,7 @@ export function GpsEvidence({ job }: { job: Job }): JSX.Element | null {
     id: fix.moment,
     lat: fix.lat,
     lng: fix.lng,
+    side: getMarkerSide(fix, job),
     tone: fix.isOutsideRadius ? 'danger' : fix.moment === 'start' ? 'success' : 'primary',
     label: t(`review.gps.${fix.moment}.initial`),
     accessibilityLabel: t(`review.gps.${fix.moment}.marker`),
