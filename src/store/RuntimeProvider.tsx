@@ -22,7 +22,9 @@ export function RuntimeProvider({
 
   useEffect(() => {
     void runtime.start();
-    return () => void runtime.stop();
+    return () => {
+      void runtime.stop();
+    };
   }, [runtime]);
 
   return (
