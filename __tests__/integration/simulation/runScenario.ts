@@ -1,65 +1,24 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { getErrorCode } from '@services/apiError';
+import { hasFailed } from '@services/sync/rules/retry';
 import { shiftDate } from '@utils/dates';
 
 import { addMower, createCompany } from '../support/company';
 import * as faults from '../support/faults';
-import type { Interceptor } from '../support/network';
 import { Phone } from '../support/phone';
 import { actAsAdmin } from './adminActions';
+import { applyIncident } from './incidents';
 import * as invariants from './invariants';
 import { createLedger } from './ledger';
 import { actAsMower } from './mowerActions';
-import type { FaultName, Step } from './steps';
+import type { Step } from './steps';
 
-/** Long enough for later steps to overtake the request. */
-const STALL_MS = 150;
 const MAX_HEALING_PASS_COUNT = 3;
-
-const FAULTS: Record<FaultName, Interceptor> = {
-  none: faults.deliver,
-  dropRequest: faults.dropRequest,
-  dropResponse: faults.dropResponse,
-  internalError: faults.respondWith(500),
-  badGateway: faults.respondWith(502),
-  captivePortal: faults.showCaptivePortal,
-  expiredToken: faults.expireToken,
-  hang: (request, forward) =>
-    faults.hang({ ...request, signal: AbortSignal.timeout(STALL_MS) }, forward),
-  delayResponse: (_request, forward) => forward().then(response => sleep(STALL_MS, response)),
-};
-
-function applyIncident(phone: Phone, incident: Step['incident']) {
-  switch (incident.type) {
-    case 'faults': {
-      const names = [...incident.names];
-      phone.intercept = (request, forward) => FAULTS[names.shift() ?? 'none'](request, forward);
-      break;
-    }
-    case 'toggleSignal':
-      phone.intercept =
-        phone.intercept === faults.dropRequest ? faults.deliver : faults.dropRequest;
-      break;
-    case 'crash':
-      phone.writesUntilCrash = incident.writeCount;
-      break;
-    case 'clockSkew':
-      phone.clockSkewMs = incident.skewMs;
-  }
-}
-
-/** Opening a screen refreshes the routes outside the sync loop, so a GET can race a write. */
-function openRouteScreen(phone: Phone, date: string) {
-  const query = phone.engine.queries.getRoutesQuery({ from: date, to: date });
-  void phone.runtime.queryClient.prefetchQuery(query);
-}
 
 async function restartCrashedPhones(phones: Phone[]) {
   await Promise.all(phones.filter(phone => phone.hasCrashed).map(phone => phone.restart()));
 }
 
-/** The scenarios contain nothing that the server refuses for good, so every queue must empty. */
+/** The scenarios contain nothing that the server refuses for good, so Retry must empty every queue. */
 async function healNetwork(phones: Phone[]) {
   for (const phone of phones) {
     Object.assign(phone, { intercept: faults.deliver, writesUntilCrash: Infinity });
@@ -68,11 +27,20 @@ async function healNetwork(phones: Phone[]) {
   for (const phone of phones) {
     await phone.waitUntilIdle();
     for (let count = 0; count < MAX_HEALING_PASS_COUNT && phone.queue.length > 0; count++) {
+      await Promise.all(phone.queue.filter(hasFailed).map(phone.engine.retry));
       await phone.sync();
     }
     expect(phone.queue).toEqual([]);
   }
-  await sleep(STALL_MS);
+  // A pass joins a pull that is already in flight, and that one may predate the last write.
+  await Promise.all(
+    phones.map(phone =>
+      phone.runtime.queryClient.refetchQueries(
+        { fetchStatus: 'fetching' },
+        { cancelRefetch: false },
+      ),
+    ),
+  );
   await Promise.all(phones.map(phone => phone.sync()));
 }
 
@@ -89,8 +57,7 @@ export async function runScenario(steps: Step[]) {
 
   async function runStep({ actorIndex, choices, incident, shouldWaitForSync }: Step) {
     const phone = phones[actorIndex];
-    applyIncident(phone, incident);
-    openRouteScreen(phone, range.from);
+    await applyIncident(phone, incident, range.from);
     try {
       await (actorIndex === 0
         ? actAsAdmin(phone, ledger, choices, routeKeys)
@@ -104,7 +71,7 @@ export async function runScenario(steps: Step[]) {
         throw error;
       }
     }
-    if (shouldWaitForSync) {
+    if (shouldWaitForSync || incident.type === 'stalePull') {
       await phone.sync();
     }
     await restartCrashedPhones(phones);
