@@ -1,11 +1,11 @@
-"""Request logging and the limit on body size."""
+"""Request logging, the headers of every response, and the limit on body size."""
 
 import logging
 import time
 import uuid
 from contextvars import ContextVar
 
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -56,25 +56,25 @@ class RequestLogMiddleware:
         start_time = time.perf_counter()
         status_code = None
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                message["headers"] = [
-                    *message.get("headers", ()),
-                    (b"x-request-id", request_id.encode()),
-                    (b"x-content-type-options", b"nosniff"),
-                ]
+                headers = MutableHeaders(scope=message)
+                headers["X-Request-Id"] = request_id
+                headers["X-Content-Type-Options"] = "nosniff"
+                # A phone's HTTP cache would keep tokens and gate codes after sign-out.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_request_id)
+            await self.app(scope, receive, send_with_headers)
         except Exception:
             logger.exception("Unhandled exception")
             if status_code is not None:
                 raise
             response = ApiError(500, "internal_error", f"Request {request_id} failed.").build_response()
-            await response(scope, receive, send_with_request_id)
+            await response(scope, receive, send_with_headers)
         finally:
             route_template = getattr(scope.get("route"), "path", "(no route)")
             duration_ms = (time.perf_counter() - start_time) * 1000

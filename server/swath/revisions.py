@@ -38,13 +38,11 @@ async def increment_organization_revision(session: AsyncSession, org_id: UUID) -
     )
 
 
-def build_etag_headers(*versions: object) -> dict[str, str]:
-    """Return the headers of a response that changes only when one of `versions` does."""
-    digest = hashlib.blake2b(repr(versions).encode(), digest_size=16).hexdigest()
-    # These responses hold gate codes, which must stay out of HTTP caches. The app keeps its own copy.
-    return {"ETag": f'"{digest}"', "Cache-Control": "no-store"}
+def build_etag(*versions: object) -> str:
+    """Return the ETag of a response that changes only when one of `versions` does."""
+    return f'"{hashlib.blake2b(repr(versions).encode(), digest_size=16).hexdigest()}"'
 
 
-def is_not_modified(request: Request, headers: dict[str, str]) -> bool:
+def is_not_modified(request: Request, etag: str) -> bool:
     # A substring test also matches the weak form (W/"...") that a compressing proxy produces.
-    return headers["ETag"] in request.headers.get("If-None-Match", "")
+    return etag in request.headers.get("If-None-Match", "")

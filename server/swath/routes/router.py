@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Request, Response
 from swath.auth.dependencies import AdminUser, CurrentUser
 from swath.database import DatabaseSession
 from swath.errors import build_validation_error
-from swath.revisions import build_etag_headers, is_not_modified
+from swath.revisions import build_etag, is_not_modified
 from swath.routes import queries, service
 from swath.routes.schemas import Route, RouteList, RouteWrite
 from swath.schemas import CalendarDate
@@ -32,7 +32,7 @@ async def list_routes(
     await queries.record_sync(session, caller=caller)
 
     # The revisions are read before the routes, so a concurrent write can only make the ETag too old.
-    headers = build_etag_headers(
+    etag = build_etag(
         caller.id,
         caller.role,
         caller.organization_revision,
@@ -41,9 +41,9 @@ async def list_routes(
         to_date,
         get_today(caller.time_zone),  # Gate codes expire at midnight.
     )
-    if is_not_modified(request, headers):
-        return Response(status_code=304, headers=headers)
-    response.headers.update(headers)
+    if is_not_modified(request, etag):
+        return Response(status_code=304, headers={"ETag": etag})
+    response.headers["ETag"] = etag
     routes = await queries.load_routes(session, caller=caller, from_date=from_date, to_date=to_date)
     return RouteList(items=routes)
 

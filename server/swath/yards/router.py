@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, Response
 
 from swath.auth.dependencies import AdminUser
 from swath.database import DatabaseSession
-from swath.revisions import build_etag_headers, is_not_modified
+from swath.revisions import build_etag, is_not_modified
 from swath.yards import service
 from swath.yards.schemas import ArchiveRefusal, Yard, YardList, YardWrite
 
@@ -17,10 +17,10 @@ async def list_yards(
 ) -> YardList | Response:
     """List every yard by name, archived ones included."""
     revision = await service.get_yard_list_revision(session, org_id=caller.org_id)
-    headers = build_etag_headers(caller.org_id, caller.time_zone, caller.organization_revision, revision)
-    if is_not_modified(request, headers):
-        return Response(status_code=304, headers=headers)
-    response.headers.update(headers)
+    etag = build_etag(caller.org_id, caller.time_zone, caller.organization_revision, revision)
+    if is_not_modified(request, etag):
+        return Response(status_code=304, headers={"ETag": etag})
+    response.headers["ETag"] = etag
     return YardList(items=await service.load_yards(session, caller=caller))
 
 

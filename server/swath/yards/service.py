@@ -1,8 +1,10 @@
+from datetime import date, datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from fastapi.responses import JSONResponse
 from pydantic import TypeAdapter
-from sqlalchemy import Date, cast, delete, func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,7 +19,13 @@ from swath.yards import schemas
 
 MAX_REPORTED_JOB_COUNT = 50
 
-YARD_LIST_ADAPTER = TypeAdapter(list[schemas.Yard])
+
+class YardRow(schemas.Yard):
+    last_mowed_at: datetime | None
+    last_mowed_date: date | None = None
+
+
+YARD_LIST_ADAPTER = TypeAdapter(list[YardRow])
 SCHEDULE_JSON = select_json_object(select(YardSchedule).where(YardSchedule.yard_id == Yard.id), parent=Yard)
 
 
@@ -38,16 +46,20 @@ async def get_yard_list_revision(session: AsyncSession, *, org_id: UUID) -> int:
 async def load_yards(
     session: AsyncSession, *, caller: Caller, yard_id: UUID | None = None
 ) -> list[schemas.Yard]:
-    last_mowed_date = cast(func.timezone(caller.time_zone, Yard.last_mowed_at), Date)
     statement = (
-        select(Yard.__table__, SCHEDULE_JSON.label("schedule"), last_mowed_date.label("last_mowed_date"))
+        select(Yard.__table__, SCHEDULE_JSON.label("schedule"))
         .where(Yard.org_id == caller.org_id)
         .order_by(func.lower(Yard.name), Yard.id)
     )
     if yard_id is not None:
         statement = statement.where(Yard.id == yard_id)
     rows = await session.execute(select_json_text(statement))
-    return YARD_LIST_ADAPTER.validate_json(rows.scalar_one(), by_alias=False, by_name=True)
+    yards = YARD_LIST_ADAPTER.validate_json(rows.scalar_one(), by_alias=False, by_name=True)
+    # Converted here because PostgreSQL may lack an older zone name that phones report, such as Asia/Calcutta.
+    zone = ZoneInfo(caller.time_zone)
+    for yard in yards:
+        yard.last_mowed_date = yard.last_mowed_at.astimezone(zone).date() if yard.last_mowed_at else None
+    return list(yards)
 
 
 async def save_yard(

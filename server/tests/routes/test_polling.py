@@ -79,6 +79,10 @@ def test_unchanged_poll_is_not_modified(mower, job, prefix):
     assert (response.status_code, response.content) == (304, b"")
 
 
+def test_routes_stay_out_of_http_caches(mower):
+    assert request_routes(mower).headers["Cache-Control"] == "no-store"
+
+
 def test_unchanged_poll_runs_one_query(mower, job, count_queries):
     etag = get_etag(mower)
 

@@ -122,6 +122,13 @@ def test_last_mowed_date_is_in_the_organizations_zone(admin, mower):
     assert list_yards(admin)[0]["lastMowedDate"] == "2024-06-04"
 
 
+def test_last_mowed_date_supports_an_older_zone_name(admin, mower):
+    complete_job(mower, create_job(admin, mower), completedAt="2024-06-04T19:00:00Z")
+    get_json(admin.patch("/organization", json={"timeZone": "Asia/Calcutta"}))
+
+    assert list_yards(admin)[0]["lastMowedDate"] == "2024-06-05"
+
+
 def test_late_older_completion_keeps_the_last_mowed_date(admin, mower):
     job = create_job(admin, mower)
     complete_job(mower, job, duration=timedelta(days=7))
