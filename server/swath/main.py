@@ -1,6 +1,7 @@
 """The API: `uvicorn swath.main:create_app --factory`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -88,4 +89,6 @@ def create_app(settings: Settings | None = None, publish_task: PublishTask | Non
     app.state.settings = settings
     app.state.database = Database(settings.database_url, pool_size=settings.database_pool_size)
     app.state.publish_task = publish_task or create_task_publisher(settings)
+    # Full collections then skip the modules and schemas, which saves a fifth of a large response's CPU time.
+    gc.freeze()
     return app

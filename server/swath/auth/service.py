@@ -68,6 +68,12 @@ async def create_organization(
     return admin
 
 
+async def lock_unchanged_password(session: AsyncSession, user: User) -> bool:
+    """Return whether the stored hash is still `user`'s, so that no login outlives a concurrent reset."""
+    statement = select(User.id).where(User.id == user.id, User.password_hash == user.password_hash)
+    return await session.scalar(statement.with_for_update(read=True)) is not None
+
+
 async def authenticate_user(session: AsyncSession, *, settings: Settings, body: schemas.LoginRequest) -> User:
     user = await session.scalar(select(User).where(User.email == body.email))
     # Ending the transaction returns its connection to the pool while bcrypt runs.
@@ -75,7 +81,8 @@ async def authenticate_user(session: AsyncSession, *, settings: Settings, body: 
     if user is None:
         # Takes as long as a comparison, so the response time does not reveal which addresses exist.
         await hash_password(body.password, rounds=settings.bcrypt_rounds)
-    if user is None or not await verify_password(body.password, user.password_hash):
+    is_verified = user is not None and await verify_password(body.password, user.password_hash)
+    if user is None or not is_verified or not await lock_unchanged_password(session, user):
         raise ApiError(401, "invalid_credentials", "The e-mail address or the password is incorrect.")
     require_active_status(user.status)
     return user

@@ -1,4 +1,3 @@
-/* global document, navigator */
 const copyButton = document.getElementById('copy-code');
 
 // The Clipboard API exists only on HTTPS. Without it, a tap on the code selects it.

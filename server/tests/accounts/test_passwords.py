@@ -1,5 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
+import bcrypt
 import pytest
 import time_machine
 
@@ -39,6 +40,18 @@ def test_a_reset_link_lasts_exactly_one_hour(
         token = request_reset_token(mower)
         clock.shift(timedelta(hours=1, seconds=offset_seconds))
         assert reset_password(client, token).status_code == expected_status
+
+
+def test_a_login_that_overlaps_a_reset_is_refused(client, mower, request_reset_token, monkeypatch):
+    token = request_reset_token(mower)
+    check_password = bcrypt.checkpw
+
+    def check_password_during_reset(*arguments):
+        reset_password(client, token)
+        return check_password(*arguments)
+
+    monkeypatch.setattr(bcrypt, "checkpw", check_password_during_reset)
+    assert log_in(client, mower.email, PASSWORD).status_code == 401
 
 
 def test_an_unknown_email_gets_the_same_response(client, mower):

@@ -10,17 +10,14 @@ import { useIsNarrow } from '@hooks/useIsNarrow';
 export function Brand(): JSX.Element {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  const name = (
-    <AppText role="heading" variant="display" color="textOnDark">
-      {t('common.appName')}
-    </AppText>
-  );
 
   if (isNarrow) {
     return (
       <Row justify="center">
         <Logo size={44} />
-        {name}
+        <AppText role="heading" variant="display" color="textOnDark">
+          {t('common.appName')}
+        </AppText>
       </Row>
     );
   }
@@ -28,9 +25,17 @@ export function Brand(): JSX.Element {
     <Column align="center" padding="sm">
       <Logo />
       <Column align="center" gap="xs">
-        {name}
+        <AppText variant="label" color="accentOnDark">
+          {t('common.appName')}
+        </AppText>
+        <AppText role="heading" variant="display" color="textOnDark" align="center">
+          {t('auth.signIn.headline')}{' '}
+          <AppText variant="display" color="accentOnDark">
+            {t('auth.signIn.headlineAccent')}
+          </AppText>
+        </AppText>
         <AppText color="textSecondaryOnDark" align="center">
-          {t('auth.signIn.tagline')}
+          {t('auth.signIn.subtitle')}
         </AppText>
       </Column>
     </Column>

@@ -12,7 +12,7 @@ import { Card } from '@components/common/Card';
 import { Callout } from '@components/feedback/Callout';
 import { FormError } from '@components/feedback/FormError';
 import { Screen } from '@components/layout/Screen';
-import { Column } from '@components/layout/Stack';
+import { Column, Row } from '@components/layout/Stack';
 import { useApi } from '@hooks/useApi';
 import { useNextField } from '@hooks/useNextField';
 import { useSessionActions } from '@hooks/useSessionActions';
@@ -47,22 +47,26 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): JSX.Element
             <Callout icon={Info} tone="accent" title={t(`errors.${signOutReason}`)} />
           )}
           <EmailInput {...form.getTextProps('email')} {...nextToPassword} />
-          <PasswordInput
-            {...form.getTextProps('password')}
-            ref={passwordRef}
-            onSubmitEditing={form.submit}
-          />
-          <FormError message={form.submitError} />
-          <Column gap="xs">
-            <Button
-              label={t('auth.signIn.action')}
-              isBusy={form.isSubmitting}
-              onPress={form.submit}
+          <Column gap="none">
+            <PasswordInput
+              {...form.getTextProps('password')}
+              ref={passwordRef}
+              onSubmitEditing={form.submit}
             />
-            <TextButton
-              label={t('auth.signIn.forgotPassword')}
-              onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
-            />
+            <Row justify="flex-end">
+              <TextButton
+                label={t('auth.signIn.forgotPassword')}
+                onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
+              />
+            </Row>
+            <Column>
+              <FormError message={form.submitError} />
+              <Button
+                label={t('auth.signIn.action')}
+                isBusy={form.isSubmitting}
+                onPress={form.submit}
+              />
+            </Column>
           </Column>
         </Card>
 
