@@ -12,6 +12,12 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 20
+SESSION_SETTINGS = {
+    # The offset of the timestamps that a statement renders as JSON.
+    "timezone": "UTC",
+    # Compiling the statement that loads thousands of jobs takes longer than running it.
+    "jit": "off",
+}
 # Connection exception, transaction rollback (deadlock), insufficient resources, operator intervention.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
@@ -33,8 +39,7 @@ def create_engine(database_url: str, *, pool_size: int = 5) -> AsyncEngine:
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        # The time zone is that of timestamps which a statement renders as JSON.
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"timezone": "UTC"}},
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": SESSION_SETTINGS},
         # Keeps gate codes and password hashes out of logged exceptions.
         hide_parameters=True,
     )
