@@ -66,7 +66,9 @@ export function useValidatedForm<Values extends FormikValues, Output>({
     { isErrorInline: true },
   );
 
-  const setValue = (name: string, value: unknown): void => void formik.setFieldValue(name, value);
+  const setValue = (name: string, value: unknown): void => {
+    void formik.setFieldValue(name, value);
+  };
   const getError = (name: string): string | undefined =>
     formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined;
 
@@ -79,7 +81,7 @@ export function useValidatedForm<Values extends FormikValues, Output>({
       error: getError(name),
       onChangeText: text => setValue(name, text),
     }),
-    submit: () => void formik.submitForm(),
+    submit: formik.submitForm,
     isDirty: formik.dirty,
     isSubmitting: submission.isRunning,
     submitError: submission.errorMessage,

@@ -27,6 +27,9 @@ type RootStackProps = { user: User | null };
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// iOS 26 otherwise takes a drag on the photo slider or viewer as the back gesture.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 /** Registers only the screens that `user` may open. The first one is the home screen. */
 export function RootStack({ user }: RootStackProps): JSX.Element {
   return (
@@ -45,7 +48,7 @@ export function RootStack({ user }: RootStackProps): JSX.Element {
           <Stack.Screen name="PlanWeek" component={PlanWeekScreen} />
           <Stack.Screen name="MyRoute" component={TodayScreen} />
           <Stack.Screen name="NeedsReview" component={NeedsReviewScreen} />
-          <Stack.Screen name="JobReview" component={JobReviewScreen} />
+          <Stack.Screen name="JobReview" component={JobReviewScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="YardForm" component={YardFormScreen} />
           <Stack.Screen name="YardDetail" component={YardDetailScreen} />
           <Stack.Screen name="YardImport" component={YardImportScreen} />
@@ -60,7 +63,7 @@ export function RootStack({ user }: RootStackProps): JSX.Element {
           <Stack.Screen
             name="PhotoViewer"
             component={PhotoViewerScreen}
-            options={{ animation: 'fade' }}
+            options={{ ...EDGE_SWIPE_ONLY, animation: 'fade' }}
           />
         </Stack.Group>
       )}

@@ -30,9 +30,11 @@ export function SessionNavigation(): null {
       await addPhoto(photo);
     }
   });
-  const recoverCapture = useEffectEvent(() => void captureRecovery.run());
+  const recoverCapture = useEffectEvent(captureRecovery.run);
 
-  useEffect(() => recoverCapture(), []);
+  useEffect(() => {
+    void recoverCapture();
+  }, []);
 
   useEffect(
     () =>
