@@ -92,22 +92,23 @@ export function ReportsScreen(): JSX.Element {
 function ReportSummary({ report: { totals, days } }: { report: Report }): JSX.Element {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
+  if (totals.jobCount === 0) {
+    return (
+      <Card>
+        <EmptyState
+          icon={CalendarSearch}
+          isCompact
+          title={t('reports.emptyTitle')}
+          message={t('reports.emptyMessage')}
+        />
+      </Card>
+    );
+  }
   return (
     <>
       <TotalsGrid totals={totals} />
       {totals.completedCount > 0 && days.length > 1 && <CompletionChart days={days} />}
-      {totals.jobCount > 0 ? (
-        <SectionHeading title={t('reports.jobs')} count={formatCount(totals.jobCount)} />
-      ) : (
-        <Card>
-          <EmptyState
-            isCompact
-            icon={CalendarSearch}
-            title={t('reports.emptyTitle')}
-            message={t('reports.emptyMessage')}
-          />
-        </Card>
-      )}
+      <SectionHeading title={t('reports.jobs')} count={formatCount(totals.jobCount)} />
     </>
   );
 }

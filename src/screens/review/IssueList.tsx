@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/buttons/Button';
 import { AppText } from '@components/common/AppText';
-import { Card } from '@components/common/Card';
-import { IconTile } from '@components/common/IconTile';
 import { StatusTag } from '@components/common/StatusTag';
 import { ISSUE_ICONS } from '@components/jobs/issueIcons';
-import { Column, Row } from '@components/layout/Stack';
+import { Grid } from '@components/layout/Grid';
+import { Column } from '@components/layout/Stack';
+import { ListGroup } from '@components/lists/ListGroup';
+import { ListItem } from '@components/lists/ListItem';
 import { PhotoTile } from '@components/proof/PhotoTile';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFormatters } from '@hooks/useFormatters';
@@ -43,45 +44,42 @@ function IssueCard({ job, issue }: { job: Job; issue: Issue }): JSX.Element {
     showSnackbar({ text: t('review.issues.resolvedMessage', { name: job.yard.name }) });
   });
 
+  const hasDetails = photo !== undefined || issue.text !== '';
+
   return (
-    <Card>
-      <Column>
-        <Row>
-          <IconTile icon={ISSUE_ICONS[issue.type]} tone={isOpen ? 'accent' : 'neutral'} />
-          <Column gap="xxs" isFlexible>
-            <AppText variant="row">{t(`common.issueType.${issue.type}`)}</AppText>
-            <AppText variant="meta" color="textSecondary">
-              {formatDateTime(issue.createdAt)}
-            </AppText>
-          </Column>
+    <ListGroup>
+      <ListItem
+        icon={ISSUE_ICONS[issue.type]}
+        tone={isOpen ? 'accent' : 'neutral'}
+        title={t(`common.issueType.${issue.type}`)}
+        subtitle={formatDateTime(issue.createdAt)}
+        tag={
           <StatusTag
             icon={isOpen ? TriangleAlert : Check}
             tone={isOpen ? 'accent' : 'success'}
             label={t(`review.issues.${issue.status}`)}
           />
-        </Row>
-        {(photo || issue.text !== '') && (
-          <Row align="flex-start">
-            {photo && (
-              <Column isFlexible>
-                <PhotoTile photo={photo} onPress={() => openPhoto(photo.id)} />
-              </Column>
-            )}
-            <Column isFlexible>
-              <AppText>{issue.text}</AppText>
-            </Column>
-          </Row>
-        )}
-        {isOpen && (
-          <Button
-            variant="secondary"
-            size="compact"
-            icon={Check}
-            label={t('review.issues.resolve')}
-            onPress={resolve.run}
-          />
-        )}
-      </Column>
-    </Card>
+        }
+      />
+      {(hasDetails || isOpen) && (
+        <Column padding="card">
+          {issue.text !== '' && <AppText>{issue.text}</AppText>}
+          {photo && (
+            <Grid>
+              <PhotoTile photo={photo} onPress={() => openPhoto(photo.id)} />
+            </Grid>
+          )}
+          {isOpen && (
+            <Button
+              variant="secondary"
+              size="compact"
+              icon={Check}
+              label={t('review.issues.resolve')}
+              onPress={resolve.run}
+            />
+          )}
+        </Column>
+      )}
+    </ListGroup>
   );
 }
