@@ -27,6 +27,7 @@ test('a new owner signs up, imports 300 yards and builds a first route', async (
   await phone.openTab('Today');
   await phone.getRow('Build a route').click();
   await phone.getRow('Dana Whitfield').click();
+  await phone.getButton('Add yards').first().click();
   await phone.getRow('Client 1001').click();
   await phone.getRow('Client 1002').click();
   await phone.tap('Add 2 yards');

@@ -1,3 +1,5 @@
+import { shiftDate } from '@utils/dates';
+
 import { expect, test } from './support/fixtures';
 import { listYards, tapMap, UNCONFIRMED_YARD } from './support/yardSteps';
 
@@ -121,6 +123,26 @@ test('archiving is refused with the job that blocks it', async ({ company, openP
 
   await expect(phone.getText('This yard has 1 unfinished job')).toBeVisible();
   await expect(phone.getRow('Luis Ortega')).toBeVisible();
+});
+
+test('scrolling the history loads its next page', async ({ company, openPhone }) => {
+  const yard = await company.addYard();
+  const addSkippedJob = async (mower: typeof company.admin, daysAgo: number) => {
+    const route = await company.addRoute(mower, [yard], shiftDate(company.today, -daysAgo));
+    await company.skipJob(route.jobs[0]);
+  };
+  await addSkippedJob(await company.addMower('Tasha Brooks'), 40);
+  for (let daysAgo = 1; daysAgo <= 30; daysAgo += 1) {
+    await addSkippedJob(company.admin, daysAgo);
+  }
+  const phone = await openPhone(company.admin);
+  await phone.navigate('YardDetail', { yardId: yard.id });
+  await phone.getRow('Skipped').first().hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    await expect(phone.getRow('Tasha')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 test('pin check confirms a moved pin and leaves a skipped one', async ({ company, openPhone }) => {

@@ -8,7 +8,6 @@ import { Button } from '@components/buttons/Button';
 import { Chip } from '@components/buttons/Chip';
 import { SectionHeading } from '@components/common/SectionHeading';
 import { EmptyState } from '@components/feedback/EmptyState';
-import { SearchInput } from '@components/inputs/SearchInput';
 import { Column, Row } from '@components/layout/Stack';
 import { CardList } from '@components/lists/CardList';
 import { useFormatters } from '@hooks/useFormatters';
@@ -17,6 +16,7 @@ import type { Yard } from '@typings/api';
 import { needsPinCheck } from '@utils/yardPin';
 
 import { YardRow } from './YardRow';
+import { YardSearchInput } from './YardSearchInput';
 
 type YardListProps = { yards: Yard[]; onRefresh: () => unknown };
 
@@ -50,7 +50,7 @@ export function YardList({ yards, onRefresh }: YardListProps): JSX.Element {
 
   const header = (
     <Column gap="sm">
-      <SearchInput label={t('yards.search')} value={query} onChangeText={setQuery} />
+      <YardSearchInput onQueryChange={setQuery} />
       {filters.length > 1 && (
         <Row gap="sm" isWrapping>
           {filters.map(name => (
