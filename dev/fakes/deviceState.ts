@@ -51,7 +51,6 @@ export type DeviceOutput = {
   sharedFiles: SharedFile[];
   sharedMessages: string[];
   directions: Destination[];
-  openedUrls: string[];
   openedSettings: ('app' | 'location')[];
   reportedErrors: unknown[];
   vibrationCount: number;
@@ -62,7 +61,6 @@ export const EMPTY_DEVICE_OUTPUT: DeviceOutput = {
   sharedFiles: [],
   sharedMessages: [],
   directions: [],
-  openedUrls: [],
   openedSettings: [],
   reportedErrors: [],
   vibrationCount: 0,

@@ -36,10 +36,6 @@ export function createOutputServices({
         output.update({ directions: [...output.get().directions, destination] });
         return true;
       },
-      async openUrl(url) {
-        output.update({ openedUrls: [...output.get().openedUrls, url] });
-        return true;
-      },
       openAppSettings: async () =>
         output.update({ openedSettings: [...output.get().openedSettings, 'app'] }),
       openLocationSettings: async () =>

@@ -20,6 +20,8 @@ export const APP_START_MARK = 'app-start';
 /** What a phone reads from localStorage when its page loads. */
 export type LaunchOptions = {
   settings?: Partial<DeviceSettings>;
+  /** Reported by `Dimensions`. The text itself is scaled by the screenshot harness. */
+  fontScale?: number;
   /** Stored as the signed-in user before the app starts, at the next launch only. */
   session?: AuthSession;
 };

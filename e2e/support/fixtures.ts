@@ -48,12 +48,12 @@ export const test = base.extend<Fixtures & PhoneOptions>({
     expect(problems, 'console errors and warnings').toEqual([]);
   },
 
-  openPhone: async ({ browser, languageTag, consoleProblems }, provide) => {
+  openPhone: async ({ browser, languageTag, fontScale, consoleProblems }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (account, { beforeLaunch, ...changes } = {}) => {
       const timeZone = account?.session.organization.timeZone ?? findDaytimeZone();
       const settings = { languageTag, timeZone, ...changes };
-      const launchOptions: LaunchOptions = { settings, session: account?.session };
+      const launchOptions: LaunchOptions = { settings, fontScale, session: account?.session };
       const localStorage = [
         { name: getLaunchOptionsKey(DEFAULT_PHONE_NAME), value: JSON.stringify(launchOptions) },
       ];

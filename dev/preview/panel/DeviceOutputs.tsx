@@ -38,7 +38,6 @@ export function DeviceOutputs({ device }: { device: FakeDevice }): ReactElement 
     ...[
       ...output.directions.map(destination => `Directions to ${formatDestination(destination)}`),
       ...output.openedSettings.map(page => `Opened the ${page} settings`),
-      ...output.openedUrls.map(url => `Opened ${url}`),
     ].map((text, index) => <p key={`launch-${index}`}>{text}</p>),
   ];
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Dimensions } from 'react-native';
 
 import { navigationRef } from '@navigation/navigationRef';
 
@@ -21,12 +22,12 @@ import { SystemBars } from './SystemBars';
 export async function launchPhone(): Promise<ReactElement> {
   // The workbench names each frame, which gives each phone its own storage.
   const phoneName = window.name || DEFAULT_PHONE_NAME;
-  const { settings, session } = loadLaunchOptions(phoneName) ?? {};
+  const { settings, session, fontScale = 1 } = loadLaunchOptions(phoneName) ?? {};
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const device = await createBrowserDevice(phoneName, { timeZone, ...settings });
 
   const saveSettings = (): void =>
-    saveLaunchOptions(phoneName, { settings: device.settings.get() });
+    saveLaunchOptions(phoneName, { settings: device.settings.get(), fontScale });
   saveSettings();
   device.settings.subscribe(saveSettings);
   device.output.subscribe(({ reportedErrors }) => {
@@ -39,6 +40,7 @@ export async function launchPhone(): Promise<ReactElement> {
     await storeSession(device.services, session);
   }
   routeAxiosRequests(device.fetch);
+  Object.assign(Dimensions.get('window'), { fontScale });
   // Text measured with a fallback font would keep its wrong layout.
   await Promise.all([...document.fonts].map(font => font.load()));
   window.device = device;

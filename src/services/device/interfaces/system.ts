@@ -43,8 +43,6 @@ export type Destination = Coordinates | { address: string };
 export interface LauncherService {
   /** Hands `destination` to the maps app. False when no app accepts it. */
   openDirections(destination: Destination): Promise<boolean>;
-  /** False when no app accepts `url`. */
-  openUrl(url: string): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
   /** Opens the phone's location switch on Android, and this app's page on iOS. */

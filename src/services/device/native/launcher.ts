@@ -25,7 +25,6 @@ async function openDirections(destination: Destination): Promise<boolean> {
 
 export const launcher: LauncherService = {
   openDirections,
-  openUrl,
   openAppSettings: () => Linking.openSettings(),
   openLocationSettings: () =>
     Platform.OS === 'android'
