@@ -4,6 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Timer from 'lucide-react-native/icons/timer';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { MetricTile } from '@components/common/MetricTile';
 import { Row } from '@components/layout/Stack';
@@ -23,14 +24,20 @@ const TILE_ROWS = [
   ],
 ] as const;
 
+// Above this, a label no longer fits half the screen.
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+
 /** Shows dashes until `totals` has loaded. */
 export function TotalsGrid({ totals }: { totals?: ReportTotals }): JSX.Element {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const values = totals && formatTotals(totals, formatters);
+  const { fontScale } = useWindowDimensions();
+  const rows =
+    fontScale > MAX_TWO_COLUMN_FONT_SCALE ? TILE_ROWS.flat().map(tile => [tile]) : TILE_ROWS;
   return (
     <>
-      {TILE_ROWS.map((tiles, rowIndex) => (
+      {rows.map((tiles, rowIndex) => (
         <Row key={rowIndex} align="stretch">
           {tiles.map(({ name, icon, tone }) => (
             <MetricTile
