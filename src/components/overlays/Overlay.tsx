@@ -1,4 +1,4 @@
-import type { JSX, ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@theme/colors';
 import { motion, radii, spacing } from '@theme/metrics';
+
+import { ModalQueueContext, useCanPresentModal, type ModalQueue } from './modalQueue';
 
 type OverlayProps = {
   label: string;
@@ -38,10 +40,16 @@ export function Overlay({
   isFullHeight = false,
   onClose,
   children,
-}: OverlayProps): JSX.Element {
+}: OverlayProps): JSX.Element | null {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const canPresent = useCanPresentModal();
+  const [childQueue] = useState<ModalQueue>([]);
   const isSheet = placement === 'sheet';
+
+  if (!canPresent) {
+    return null;
+  }
   return (
     <Modal
       transparent
@@ -71,7 +79,7 @@ export function Overlay({
               !isMotionReduced && ENTRANCES[placement],
             ]}
           >
-            {children}
+            <ModalQueueContext value={childQueue}>{children}</ModalQueueContext>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
