@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Linking } from 'react-native';
 
 import { name as appName } from '../../app.json';
 import { blobUtil as mockBlobUtil } from '../services/device/native/blobUtilStub';
@@ -34,11 +34,22 @@ jest.mock('@services/device/native/appConfig', () => ({
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 
-test("a new installation's entry point renders the sign-in screen", async () => {
-  const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === appName)!;
-  const PhoneApp = getComponent();
+const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === appName)!;
+const PhoneApp = getComponent();
 
+test("a new installation's entry point renders the sign-in screen", async () => {
   await render(<PhoneApp />);
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a second Android activity in the same process opens its own launch link', async () => {
+  await render(<PhoneApp />);
+  await screen.findByRole('button', { name: 'Sign in' });
+  await screen.unmount();
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('swath://reset/abc');
+
+  await render(<PhoneApp />);
+
+  expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
 });

@@ -27,6 +27,12 @@ describe('the Android project', () => {
     },
   );
 
+  test('can query the intent that the code sends', () => {
+    const source = readText('src/services/device/native/launcher.ts');
+    const [action] = findAll(source, /sendIntent\('([\w.]+)'/g);
+    expect(/<queries>.*<\/queries>/s.exec(manifest)?.[0]).toContain(`android:name="${action}"`);
+  });
+
   test('disables backup, which cannot restore the keystore', () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });

@@ -37,6 +37,11 @@ describe('on Android', () => {
     expect(props.onDismiss).toHaveBeenCalled();
   });
 
+  test('a dialog that fails to open dismisses the picker', () => {
+    getDialogOptions().onError(new Error('Not attached to an Activity'));
+    expect(props.onDismiss).toHaveBeenCalled();
+  });
+
   test('rendering again does not reset the dialog', async () => {
     await screen.rerender(<AndroidDatePicker {...props} onConfirm={jest.fn()} />);
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);

@@ -1,6 +1,6 @@
 import { files } from '@services/device/native/files';
 
-import { disk, putFile } from './blobUtilStub';
+import { blobUtil, disk, putFile } from './blobUtilStub';
 
 jest.mock('react-native-blob-util', () => require('./blobUtilStub').blobUtil);
 
@@ -45,6 +45,12 @@ test('a listing has relative paths and numeric sizes', async () => {
   expect(await files.list('documents/photos')).toEqual([
     { path: 'documents/photos/a.jpg', sizeBytes: 5 },
   ]);
+});
+
+test('a listing omits a file that was deleted while Android read the directory', async () => {
+  await files.writeText('documents/photos/a.jpg', 'photo');
+  jest.spyOn(blobUtil.fs, 'lstat').mockResolvedValueOnce([null as never]);
+  expect(await files.list('documents/photos')).toEqual([]);
 });
 
 test('a missing directory lists nothing', async () => {

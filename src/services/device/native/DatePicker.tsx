@@ -37,6 +37,7 @@ export function AndroidDatePicker(props: DatePickerProps): null {
       mode: 'date',
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => dismissDialog(),
+      onError: () => dismissDialog(),
     });
     return () => {
       void DateTimePickerAndroid.dismiss('date');

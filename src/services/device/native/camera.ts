@@ -4,7 +4,7 @@ import { launchCamera } from 'react-native-image-picker';
 import { v4 as createUuid } from 'uuid';
 
 import type { CameraResult, CameraService, FilePath, ResizeRequest } from '../types';
-import { getFileUri, getPathFromUri, importFile } from './files';
+import { getFileUri, getPathFromUri, importFile, readDirectory } from './files';
 
 const CAPTURE_PREFIX = 'capture-';
 // On Android the picker creates this file, empty, before it opens the camera app.
@@ -30,7 +30,7 @@ async function capturePhoto(): Promise<CameraResult> {
 }
 
 async function findInterruptedPhoto(launchedAt: number): Promise<FilePath | null> {
-  const entries = await BlobUtil.fs.lstat(BlobUtil.fs.dirs.CacheDir);
+  const entries = await readDirectory(BlobUtil.fs.dirs.CacheDir);
   const photo = entries.find(
     ({ filename, size, lastModified }) =>
       (filename.startsWith(PICKER_PREFIX) || filename.startsWith(CAPTURE_PREFIX)) &&

@@ -17,7 +17,7 @@ import { pdf } from './pdf';
 import { permissions } from './permissions';
 import { share } from './share';
 import { storage } from './storage';
-import { appState, createLinkService, haptics, locale } from './system';
+import { appState, haptics, locale } from './system';
 import { createTokenStorage } from './tokenStorage';
 import { transfer } from './transfer';
 
@@ -26,7 +26,8 @@ interface NativeSettings {
   sentryDsn: string | undefined;
 }
 
-export function createNativeServices(settings: NativeSettings): DeviceServices {
+/** Creates the services that live as long as the process. */
+export function createNativeServices(settings: NativeSettings): Omit<DeviceServices, 'links'> {
   const crashReporter = createCrashReporter(settings.sentryDsn);
   const isIos = Platform.OS === 'ios';
 
@@ -42,7 +43,6 @@ export function createNativeServices(settings: NativeSettings): DeviceServices {
     files,
     haptics,
     launcher,
-    links: createLinkService(),
     locale,
     location: createLocationService(),
     network: createNetworkService(appState),

@@ -1,4 +1,4 @@
-import BlobUtil from 'react-native-blob-util';
+import BlobUtil, { type ReactNativeBlobUtilStat } from 'react-native-blob-util';
 
 import type { FileEntry, FilePath, FileService } from '../types';
 
@@ -50,12 +50,17 @@ async function getSize(path: FilePath): Promise<number | null> {
   return (await fs.exists(absolutePath)) ? (await fs.stat(absolutePath)).size : null;
 }
 
+/** Android's `lstat` returns null for a file that is deleted while the directory is being read. */
+export async function readDirectory(absolutePath: string): Promise<ReactNativeBlobUtilStat[]> {
+  return (await fs.lstat(absolutePath)).filter(Boolean);
+}
+
 async function list(directory: FilePath): Promise<FileEntry[]> {
   const absolutePath = getAbsolutePath(directory);
   if (!(await fs.isDir(absolutePath))) {
     return [];
   }
-  const entries = await fs.lstat(absolutePath);
+  const entries = await readDirectory(absolutePath);
   // Unlike `stat`, `lstat` returns its numbers as strings.
   return entries
     .filter(entry => entry.type === 'file')

@@ -27,11 +27,12 @@ export const locale: LocaleService = {
   getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
 };
 
+/** Create one per root component: each Android activity mounts a new root and has its own link. */
 export function createLinkService(): LinkService {
   let isInitialUrlConsumed = false;
 
   return {
-    // The platforms return the launch link for the life of the process.
+    // The platforms return the launch link at every call.
     async getInitialUrl() {
       if (isInitialUrlConsumed) {
         return null;
