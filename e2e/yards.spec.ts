@@ -22,6 +22,18 @@ test('acceptance 2: an added yard appears with a pin at the geocoded spot', asyn
   await expect.poll(() => listYards(company)).toMatchObject([UNCONFIRMED_YARD]);
 });
 
+test('a yard is saved while its address lookup hangs', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.admin);
+  await phone.interceptApi(/geocode/, 'hang');
+  await phone.navigate('YardForm');
+
+  await phone.fill('Yard name', 'Hendricks residence');
+  await phone.fill('Address', address);
+  await phone.tap('Save yard');
+
+  await expect.poll(() => listYards(company)).toMatchObject([{ address, lat: null }]);
+});
+
 test('tapping the map sets a confirmed pin', async ({ company, openPhone }) => {
   const yard = await company.addYard(UNCONFIRMED_YARD);
   const phone = await openPhone(company.admin);

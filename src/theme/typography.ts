@@ -29,5 +29,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+/** Limit for buttons and gradient headers, which would otherwise crowd out the content. */
+export const PROMINENT_FONT_SCALE = 1.5;
 /** Limit for text in fixed-size shapes and fixed bars, such as stop numbers and tab labels. */
 export const COMPACT_FONT_SCALE = 1.2;

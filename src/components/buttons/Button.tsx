@@ -7,6 +7,7 @@ import { PressableSurface } from '@components/common/PressableSurface';
 import { colors, type ColorName } from '@theme/colors';
 import { radii, sizes, spacing } from '@theme/metrics';
 import { shadows } from '@theme/surfaces';
+import { PROMINENT_FONT_SCALE } from '@theme/typography';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'onDark' | 'danger';
 
@@ -32,8 +33,6 @@ const FOREGROUNDS: Record<ButtonVariant, ColorName> = {
   onDark: 'textOnDark',
   danger: 'textOnDark',
 };
-
-const LABEL_FONT_SCALE = 1.5;
 
 export function Button({
   label,
@@ -65,7 +64,7 @@ export function Button({
         variant="row"
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
       >
         {label}
       </AppText>

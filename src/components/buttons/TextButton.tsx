@@ -6,6 +6,7 @@ import { Icon, type IconComponent } from '@components/common/Icon';
 import { PressableSurface } from '@components/common/PressableSurface';
 import type { ColorName } from '@theme/colors';
 import { sizes, spacing } from '@theme/metrics';
+import { PROMINENT_FONT_SCALE } from '@theme/typography';
 
 type TextButtonProps = {
   label: string;
@@ -23,7 +24,7 @@ export function TextButton({
   return (
     <PressableSurface aria-label={label} onPress={() => onPress()} style={styles.button}>
       {icon && <Icon icon={icon} size={16} color={color} isBold />}
-      <AppText variant="bodyStrong" color={color}>
+      <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={PROMINENT_FONT_SCALE}>
         {label}
       </AppText>
     </PressableSurface>

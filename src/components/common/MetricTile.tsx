@@ -3,6 +3,7 @@ import type { JSX } from 'react';
 import { Column, Row } from '@components/layout/Stack';
 import { useIsNarrow } from '@hooks/useIsNarrow';
 import type { Tone } from '@theme/colors';
+import { COMPACT_FONT_SCALE } from '@theme/typography';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -21,7 +22,11 @@ export function MetricTile({ icon, value, label, tone }: MetricTileProps): JSX.E
           {!isNarrow && <IconTile icon={icon} tone={tone} />}
           <Column gap="none" isFlexible>
             <AppText variant="title">{value}</AppText>
-            <AppText variant="meta" color="textSecondary">
+            <AppText
+              variant="meta"
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {label}
             </AppText>
           </Column>

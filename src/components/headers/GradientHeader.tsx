@@ -6,6 +6,7 @@ import { AppText } from '@components/common/AppText';
 import { Column, Row } from '@components/layout/Stack';
 import { sizes, spacing } from '@theme/metrics';
 import { gradients } from '@theme/surfaces';
+import { PROMINENT_FONT_SCALE } from '@theme/typography';
 
 type GradientHeaderProps = {
   eyebrow: string;
@@ -24,7 +25,6 @@ type GradientHeaderProps = {
 };
 
 const SUMMARY_OVERLAP = 32;
-const TITLE_FONT_SCALE = 1.5;
 
 export function GradientHeader({
   eyebrow,
@@ -47,14 +47,19 @@ export function GradientHeader({
         <View style={styles.titleRow}>
           {leading}
           <Column gap="xxs" isFlexible>
-            <AppText variant="label" color="accentOnDark" numberOfLines={2}>
+            <AppText
+              variant="label"
+              color="accentOnDark"
+              numberOfLines={2}
+              maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
+            >
               {eyebrow}
             </AppText>
             <AppText
               role="heading"
               variant={titleVariant}
               color="textOnDark"
-              maxFontSizeMultiplier={TITLE_FONT_SCALE}
+              maxFontSizeMultiplier={PROMINENT_FONT_SCALE}
             >
               {title}
             </AppText>

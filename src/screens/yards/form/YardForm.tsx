@@ -28,6 +28,7 @@ import {
 } from '@utils/yardForm';
 import { isPinConfirmed, toPinFields } from '@utils/yardPin';
 
+import { useLatePin } from '../pin/useLatePin';
 import { usePin } from '../pin/usePin';
 import { PinFields } from './PinFields';
 import { ScheduleFields } from './ScheduleFields';
@@ -38,21 +39,25 @@ export function YardForm({ savedYard }: YardFormProps): JSX.Element {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const { saveYard } = useWrites();
+  const saveLatePin = useLatePin();
   const initialValues = getInitialValues(savedYard, useToday());
   const schema = useMemo(() => createYardSchema(t), [t]);
   const form = useValidatedForm({ initialValues, schema, onSubmit: saveValues });
   const { address, placedPin } = form.values;
-  const { pin, lookupStatus, getPinToSave } = usePin({ address, placedPin, savedYard });
+  const { pin, lookupStatus, pinToSave, fetchPin } = usePin({ address, placedPin, savedYard });
   const { discardModal, leaveScreen } = useDiscardGuard(form.isDirty);
 
   async function saveValues(values: YardFormValues): Promise<void> {
-    const pinToSave = await getPinToSave();
+    const id = savedYard?.id ?? createId();
     await saveYard({
-      id: savedYard?.id ?? createId(),
+      id,
       archived: savedYard?.archived ?? false,
       ...toYardFields(values, savedYard),
       ...toPinFields(pinToSave),
     });
+    if (lookupStatus === 'pending') {
+      void saveLatePin({ id, address: address.trim() }, fetchPin());
+    }
     showSnackbar({
       text: t(isPinConfirmed(pinToSave) ? 'yards.form.saved' : 'yards.form.savedWithoutPin'),
     });

@@ -12,12 +12,11 @@ type Geocode = {
   status: LookupStatus;
   /** While the next lookup is pending, the previous answer stays, so the map does not blink. */
   result: GeocodeResult | undefined;
-  /** Resolves to the answer for the current address, or to undefined if it does not come at once. */
-  getCurrentResult: () => Promise<GeocodeResult | undefined>;
+  /** Looks up the current address without the debounce. Resolves to undefined on a failure. */
+  fetchResult: () => Promise<GeocodeResult | undefined>;
 };
 
 const DEBOUNCE_MS = 400;
-const SAVE_TIMEOUT_MS = 1000;
 const STALE_TIME_MS = 60_000;
 
 function createLookup(api: AxiosInstance, address: string): FetchQueryOptions<GeocodeResult> {
@@ -48,17 +47,8 @@ export function useGeocode(typedAddress: string, { isEnabled }: { isEnabled: boo
     placeholderData: previous => previous,
   });
 
-  async function getCurrentResult(): Promise<GeocodeResult | undefined> {
-    if (!isActive) {
-      return undefined;
-    }
-    return new Promise(resolve => {
-      const timer = setTimeout(() => resolve(undefined), SAVE_TIMEOUT_MS);
-      queryClient
-        .fetchQuery(createLookup(api, address))
-        .then(resolve, () => resolve(undefined))
-        .finally(() => clearTimeout(timer));
-    });
+  function fetchResult(): Promise<GeocodeResult | undefined> {
+    return queryClient.fetchQuery(createLookup(api, address)).catch(() => undefined);
   }
 
   function getStatus(): LookupStatus {
@@ -71,5 +61,5 @@ export function useGeocode(typedAddress: string, { isEnabled }: { isEnabled: boo
     return query.isSuccess ? 'answered' : 'failed';
   }
 
-  return { status: getStatus(), result: isActive ? query.data : undefined, getCurrentResult };
+  return { status: getStatus(), result: isActive ? query.data : undefined, fetchResult };
 }

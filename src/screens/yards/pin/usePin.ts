@@ -10,7 +10,9 @@ type PinState = {
   pin: Pin | null;
   lookupStatus: LookupStatus;
   /** Unlike `pin`, this never rests on the lookup of an earlier address. */
-  getPinToSave: () => Promise<Pin | null>;
+  pinToSave: Pin | null;
+  /** Resolves to the pin that results once the pending lookup has answered. */
+  fetchPin: () => Promise<Pin | null>;
 };
 
 export function usePin(inputs: PinInputs): PinState {
@@ -22,6 +24,10 @@ export function usePin(inputs: PinInputs): PinState {
   return {
     pin: resolvePin({ ...inputs, geocode: geocode.result }),
     lookupStatus: geocode.status,
-    getPinToSave: async () => resolvePin({ ...inputs, geocode: await geocode.getCurrentResult() }),
+    pinToSave: resolvePin({
+      ...inputs,
+      geocode: geocode.status === 'answered' ? geocode.result : undefined,
+    }),
+    fetchPin: async () => resolvePin({ ...inputs, geocode: await geocode.fetchResult() }),
   };
 }
