@@ -21,6 +21,11 @@ function runSeries(seriesIndex: number) {
 
 test(
   `confirmed work reaches the server exactly once in ${RUN_COUNT} random days with faults`,
-  () => Promise.all(Array.from({ length: SERIES_COUNT }, (_value, index) => runSeries(index))),
+  async () => {
+    const series = Array.from({ length: SERIES_COUNT }, (_value, index) => runSeries(index));
+    // The test must not end at the first failure while other series still use the server.
+    await Promise.allSettled(series);
+    await Promise.all(series);
+  },
   RUN_COUNT * RUN_TIMEOUT_MS,
 );

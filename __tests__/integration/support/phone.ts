@@ -124,7 +124,7 @@ export class Phone {
   async waitUntilIdle() {
     do {
       await sleep(2);
-    } while (this.state.sync.isSyncing);
+    } while (this.state.sync.isSyncing && runningPhones.has(this));
   }
 
   sync() {
