@@ -10,7 +10,20 @@ function expectNoDuplicates(values: string[]) {
   expect(values).toEqual([...new Set(values)]);
 }
 
-/** Holds at every moment, with or without signal. */
+/** Collects the confirmed completions that a phone shows in another status, however briefly. */
+export function watchForReverts(mowerPhones: Phone[], ledger: Ledger) {
+  const revertedJobIds = new Set<string>();
+  const subscriptions = mowerPhones.map(phone =>
+    phone.runtime.store.subscribe(() =>
+      Object.values(phone.data.jobs)
+        .filter(job => ledger.completions.has(job.id) && job.status !== 'completed')
+        .forEach(job => revertedJobIds.add(job.id)),
+    ),
+  );
+  return { revertedJobIds, stop: () => subscriptions.forEach(unsubscribe => unsubscribe()) };
+}
+
+/** Holds with or without signal, and after a restart. */
 export function expectCompletionsStayVisible(mowerPhones: Phone[], ledger: Ledger) {
   for (const jobId of ledger.completions.keys()) {
     const statuses = mowerPhones.flatMap(phone => phone.data.jobs[jobId]?.status ?? []);

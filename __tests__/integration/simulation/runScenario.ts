@@ -53,10 +53,12 @@ export async function runScenario(steps: Step[]) {
     [range.from, range.to].map(date => ({ mowerId: user.id, date })),
   );
   const phones = await Promise.all([company.admin, company.mower, secondMower].map(Phone.signIn));
+  const mowerPhones = phones.slice(1);
   const ledger = createLedger();
 
   async function runStep({ actorIndex, choices, incident, shouldWaitForSync }: Step) {
     const phone = phones[actorIndex];
+    const watcher = invariants.watchForReverts(mowerPhones, ledger);
     await applyIncident(phone, incident, range.from);
     try {
       await (actorIndex === 0
@@ -74,8 +76,10 @@ export async function runScenario(steps: Step[]) {
     if (shouldWaitForSync || incident.type === 'stalePull') {
       await phone.sync();
     }
+    watcher.stop();
+    expect([...watcher.revertedJobIds]).toEqual([]);
     await restartCrashedPhones(phones);
-    invariants.expectCompletionsStayVisible(phones.slice(1), ledger);
+    invariants.expectCompletionsStayVisible(mowerPhones, ledger);
   }
 
   try {
