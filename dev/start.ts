@@ -13,6 +13,13 @@ function waitForStopSignal(): Promise<void> {
   });
 }
 
+/** Omits the requests of the fakes, which poll every second. */
+function printServerLine(line: string): void {
+  if (!/ GET \/dev\/\S+ 200 /.test(line)) {
+    console.log(line);
+  }
+}
+
 async function runDevelopmentStack(): Promise<void> {
   const stopRequested = waitForStopSignal();
   const settings = readDevelopmentSettings();
@@ -20,7 +27,7 @@ async function runDevelopmentStack(): Promise<void> {
   await assertPortIsFree(previewPort, 'PREVIEW_PORT');
 
   console.log('Preparing the database and the demo company...');
-  const stack = await startStack(settings, { hasDemoData: true, onOutputLine: console.log });
+  const stack = await startStack(settings, { hasDemoData: true, onOutputLine: printServerLine });
   try {
     const preview = await startDevelopmentPreview(stack, previewPort);
     console.log(`

@@ -34,6 +34,7 @@ export default defineConfig(({ mode }) => ({
     extensions,
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }, ...sourceAliases],
   },
+  server: { warmup: { clientFiles: ['./main.tsx', './phone/launchPhone.tsx'] } },
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin] },
   },

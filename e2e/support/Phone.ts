@@ -59,7 +59,7 @@ export class Phone {
     return this.screen.getByLabel(label, { exact: true }).and(fields);
   }
 
-  /** Ignores the screens that stay mounted behind the current one. */
+  /** Ignores the screens lower in the stack, but not the tabs that were opened earlier. */
   getText(text: Name): Locator {
     return this.screen.getByText(text, { exact: true }).filter({ visible: true });
   }
