@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Replace from 'lucide-react-native/icons/replace';
+import Info from 'lucide-react-native/icons/info';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,7 +40,7 @@ function getContent(status: SyncStatus, t: TFunction): BannerContent | null {
   }
   if (lostEditCount > 0) {
     const text = t('sync.banner.lostEdits', { count: lostEditCount });
-    return { icon: Replace, tone: 'accent', text };
+    return { icon: Info, tone: 'accent', text };
   }
   return null;
 }
