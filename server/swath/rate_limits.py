@@ -1,6 +1,6 @@
 """Fixed-window rate limits, counted in PostgreSQL so that all API processes share them.
 
-No limit is keyed by an e-mail address alone, so a stranger cannot use up the attempts of its owner.
+No limit refuses by e-mail address alone, so a stranger cannot use up the attempts of its owner.
 """
 
 import ipaddress
@@ -10,7 +10,7 @@ from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,18 +27,20 @@ IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 class RateLimit:
     name: str
     max_hit_count: int
-    window: timedelta
+    window: timedelta = timedelta(minutes=15)
 
     def get_key(self, subject: object) -> str:
         return f"{self.name}:{hash_token(str(subject))}"
 
 
-LOGIN_PER_NETWORK = RateLimit("login_per_network", 200, timedelta(minutes=15))
-LOGIN_PER_NETWORK_AND_EMAIL = RateLimit("login_per_network_and_email", 10, timedelta(minutes=15))
-SIGN_UP_PER_NETWORK = RateLimit("sign_up_per_network", 30, timedelta(hours=1))
-PASSWORD_RESET_PER_NETWORK = RateLimit("password_reset_per_network", 20, timedelta(hours=1))
-PASSWORD_CHANGE_PER_DEVICE = RateLimit("password_change_per_device", 10, timedelta(minutes=15))
+# An office, or a mobile carrier's gateway, puts many users on one network.
+SIGN_UP_PER_NETWORK = RateLimit("sign_up_per_network", 100)
+PASSWORD_RESET_PER_NETWORK = RateLimit("password_reset_per_network", 30)
+PASSWORD_CHANGE_PER_DEVICE = RateLimit("password_change_per_device", 10)
 INVITE_PER_ORGANIZATION = RateLimit("invite_per_organization", 50, timedelta(hours=1))
+INVITE_PER_NETWORK = RateLimit("invite_per_network", 300)
+# Accepting an invite and resetting a password each cost a bcrypt hash.
+LINK_USE_PER_NETWORK = RateLimit("link_use_per_network", 300)
 
 
 @dataclass(frozen=True)
@@ -46,8 +48,8 @@ class RateLimiter:
     database: Database
     multiplier: int
 
-    async def count_hit(self, limit: RateLimit, subject: object) -> None:
-        """Count one request of `subject`, and raise 429 once it passes `limit`.
+    async def count_hit(self, limit: RateLimit, subject: object) -> timedelta | None:
+        """Count one request of `subject`. Past `limit`, return the time until the window ends.
 
         The count commits on its own connection, since a refused request rolls back. Call this before
         the request's session takes a connection, or a burst of requests can exhaust the pool.
@@ -65,14 +67,26 @@ class RateLimiter:
         async with self.database.autocommit_engine.connect() as connection:
             await connection.execute(delete_expired_counters)
             hit_count, expires_at = (await connection.execute(upsert_counter)).one()
+        return expires_at - now if hit_count > limit.max_hit_count * self.multiplier else None
 
-        if hit_count > limit.max_hit_count * self.multiplier:
-            headers = {"Retry-After": str(math.ceil((expires_at - now).total_seconds()))}
+    async def enforce_limit(self, limit: RateLimit, subject: object) -> None:
+        """Count one request of `subject`, and raise 429 once it passes `limit`."""
+        retry_delay = await self.count_hit(limit, subject)
+        if retry_delay is not None:
+            headers = {"Retry-After": str(math.ceil(retry_delay.total_seconds()))}
             raise ApiError(429, "rate_limited", f"The limit {limit.name} is exceeded.", headers=headers)
 
 
 async def clear_hits(session: AsyncSession, limit: RateLimit, subject: object) -> None:
     await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key == limit.get_key(subject)))
+
+
+async def refund_hit(session: AsyncSession, limit: RateLimit, subject: object) -> None:
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key == limit.get_key(subject))
+        .values(hit_count=RateLimitCounter.hit_count - 1)
+    )
 
 
 async def get_rate_limiter(database: AppDatabase, settings: AppSettings) -> RateLimiter:

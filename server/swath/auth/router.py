@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from swath import rate_limits
-from swath.auth import invites, password_changes, schemas, service
+from swath.auth import invites, login_limits, password_changes, schemas, service
 from swath.auth.dependencies import AdminUser, CurrentUser
 from swath.database import DatabaseSession
 from swath.rate_limits import AppRateLimiter, ClientNetwork
@@ -20,7 +20,7 @@ async def sign_up(
     limiter: AppRateLimiter,
     network: ClientNetwork,
 ) -> schemas.AuthSession:
-    await limiter.count_hit(rate_limits.SIGN_UP_PER_NETWORK, network)
+    await limiter.enforce_limit(rate_limits.SIGN_UP_PER_NETWORK, network)
     admin = await service.create_organization(session, settings=settings, body=body)
     return await service.sign_in_device(session, settings=settings, user=admin)
 
@@ -33,10 +33,9 @@ async def log_in(
     limiter: AppRateLimiter,
     network: ClientNetwork,
 ) -> schemas.AuthSession:
-    await limiter.count_hit(rate_limits.LOGIN_PER_NETWORK, network)
-    await limiter.count_hit(rate_limits.LOGIN_PER_NETWORK_AND_EMAIL, (network, body.email))
+    await login_limits.count_attempt(limiter, network=network, email=body.email)
     user = await service.authenticate_user(session, settings=settings, body=body)
-    await rate_limits.clear_hits(session, rate_limits.LOGIN_PER_NETWORK_AND_EMAIL, (network, body.email))
+    await login_limits.record_success(session, network=network, email=body.email)
     return await service.sign_in_device(session, settings=settings, user=user)
 
 
@@ -81,7 +80,7 @@ async def change_password(
     settings: AppSettings,
     limiter: AppRateLimiter,
 ) -> None:
-    await limiter.count_hit(rate_limits.PASSWORD_CHANGE_PER_DEVICE, caller.device_id)
+    await limiter.enforce_limit(rate_limits.PASSWORD_CHANGE_PER_DEVICE, caller.device_id)
     await password_changes.change_password(session, settings=settings, caller=caller, body=body)
 
 
@@ -93,14 +92,19 @@ async def request_password_reset(
     limiter: AppRateLimiter,
     network: ClientNetwork,
 ) -> None:
-    await limiter.count_hit(rate_limits.PASSWORD_RESET_PER_NETWORK, network)
+    await limiter.enforce_limit(rate_limits.PASSWORD_RESET_PER_NETWORK, network)
     await password_changes.request_password_reset(session, settings=settings, email=body.email)
 
 
 @router.post("/reset-password")
 async def reset_password(
-    body: schemas.ResetPasswordRequest, session: DatabaseSession, settings: AppSettings
+    body: schemas.ResetPasswordRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    limiter: AppRateLimiter,
+    network: ClientNetwork,
 ) -> schemas.AuthSession:
+    await limiter.enforce_limit(rate_limits.LINK_USE_PER_NETWORK, network)
     user = await password_changes.load_reset_user(session, token=body.token)
     await password_changes.replace_password(session, settings=settings, user=user, password=body.password)
     return await service.sign_in_device(session, settings=settings, user=user)
@@ -113,8 +117,10 @@ async def create_invite(
     session: DatabaseSession,
     settings: AppSettings,
     limiter: AppRateLimiter,
+    network: ClientNetwork,
 ) -> schemas.Invite:
-    await limiter.count_hit(rate_limits.INVITE_PER_ORGANIZATION, caller.org_id)
+    await limiter.enforce_limit(rate_limits.INVITE_PER_ORGANIZATION, caller.org_id)
+    await limiter.enforce_limit(rate_limits.INVITE_PER_NETWORK, network)
     return await invites.create_invite(session, settings=settings, caller=caller, body=body)
 
 
@@ -125,8 +131,10 @@ async def resend_invite(
     session: DatabaseSession,
     settings: AppSettings,
     limiter: AppRateLimiter,
+    network: ClientNetwork,
 ) -> schemas.Invite:
-    await limiter.count_hit(rate_limits.INVITE_PER_ORGANIZATION, caller.org_id)
+    await limiter.enforce_limit(rate_limits.INVITE_PER_ORGANIZATION, caller.org_id)
+    await limiter.enforce_limit(rate_limits.INVITE_PER_NETWORK, network)
     invite = await invites.lock_open_invite(session, caller=caller, invite_id=invite_id)
     return await invites.issue_link(session, settings=settings, caller=caller, invite=invite)
 
@@ -146,7 +154,12 @@ async def get_invite_details(
 
 @router.post("/accept-invite")
 async def accept_invite(
-    body: schemas.AcceptInviteRequest, session: DatabaseSession, settings: AppSettings
+    body: schemas.AcceptInviteRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    limiter: AppRateLimiter,
+    network: ClientNetwork,
 ) -> schemas.AuthSession:
+    await limiter.enforce_limit(rate_limits.LINK_USE_PER_NETWORK, network)
     mower = await invites.accept_invite(session, settings=settings, body=body)
     return await service.sign_in_device(session, settings=settings, user=mower)
