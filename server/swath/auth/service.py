@@ -13,7 +13,7 @@ from swath.auth.passwords import hash_password, verify_password
 from swath.auth.tokens import create_access_token, generate_token, hash_token
 from swath.errors import ApiError
 from swath.models import Device, Organization, User, get_current_time
-from swath.revisions import increment_organization_revision
+from swath.revisions import increment_organization_revision, lock_mower_routes
 from swath.settings import Settings
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
@@ -115,6 +115,7 @@ async def set_push_token(session: AsyncSession, *, caller: Caller, push_token: s
 
 async def update_user(session: AsyncSession, *, caller: Caller, body: schemas.UserUpdate) -> None:
     if body.display_name is not None:
+        await lock_mower_routes(session, org_id=caller.org_id, mower_id=caller.id)
         await increment_organization_revision(session, caller.org_id)
     user = await session.get_one(User, caller.id)
     user.display_name = body.display_name or user.display_name

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from swath.auth.dependencies import Caller
 from swath.errors import ApiError, build_not_found_error
 from swath.models import Device, Invite, Organization, User
-from swath.revisions import increment_organization_revision
+from swath.revisions import increment_organization_revision, lock_mower_routes
 from swath.team.schemas import OrganizationUpdate, TeamMember, TeamMemberUpdate
 
 
@@ -49,11 +49,11 @@ async def list_members(session: AsyncSession, *, caller: Caller) -> list[TeamMem
 async def update_member(
     session: AsyncSession, *, caller: Caller, user_id: UUID, body: TeamMemberUpdate
 ) -> User:
+    if await lock_mower_routes(session, org_id=caller.org_id, mower_id=user_id) is None:
+        raise build_not_found_error("User")
     # This update locks the organization's row, so two admins cannot remove each other concurrently.
     await increment_organization_revision(session, caller.org_id)
-    user = await session.scalar(select(User).where(User.id == user_id, User.org_id == caller.org_id))
-    if user is None:
-        raise build_not_found_error("User")
+    user = await session.get_one(User, user_id)
     user.status = body.status or user.status
     user.role = body.role or user.role
     await session.flush()

@@ -1,6 +1,11 @@
+import asyncio
 from functools import partial
 from uuid import uuid4
 
+import pytest
+from sqlalchemy import text
+
+from swath.revisions import increment_organization_revision, lock_mower_routes
 from tests.field_work import (
     add_photos,
     create_jobs,
@@ -79,3 +84,24 @@ def test_removal_never_hides_a_concurrent_completion(admin, mower):
 
 def test_concurrent_creations_of_one_yard_succeed(admin):
     assert get_status_codes(run_concurrently(*[partial(put_yard, admin, uuid4())] * 4)) == [200] * 4
+
+
+MEMBER_UPDATES = {
+    "role": lambda admin, mower: admin.patch(f"/team/{mower.id}", json={"role": "admin"}),
+    "name": lambda admin, mower: mower.patch("/auth/me", json={"displayName": "Luis O."}),
+}
+SELECT_BLOCKED_LOCK = text("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+
+
+@pytest.mark.parametrize("update_member", MEMBER_UPDATES.values(), ids=MEMBER_UPDATES)
+def test_member_update_does_not_deadlock_with_a_completion(admin, mower, database, update_member):
+    async def take_completion_locks(session):
+        await lock_mower_routes(session, org_id=mower.org_id, mower_id=mower.id)
+        update_task = asyncio.create_task(asyncio.to_thread(update_member, admin, mower))
+        while not update_task.done() and not await session.scalar(SELECT_BLOCKED_LOCK):
+            pass
+        await increment_organization_revision(session, mower.org_id)
+        await session.commit()
+        return await update_task
+
+    assert database.run(take_completion_locks).status_code == 200
