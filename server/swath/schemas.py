@@ -1,9 +1,17 @@
 """The base class and the constrained types of all request and response shapes."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 EARLIEST_DATE = date(2000, 1, 1)
@@ -21,6 +29,28 @@ class Schema(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel, validate_by_name=True, from_attributes=True, allow_inf_nan=False
     )
+
+
+class RequestBody(Schema):
+    """Treats null as omitted in a field that has a default other than null."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_nulls(cls, body: Any) -> Any:
+        if not isinstance(body, dict):
+            return body
+        optional_fields = [field for field in cls.model_fields.values() if not field.is_required()]
+        aliases = {field.alias for field in optional_fields if field.default is not None}
+        return {key: value for key, value in body.items() if value is not None or key not in aliases}
+
+
+class QueryParameters(Schema):
+    """Treats an empty parameter, as in `?mowerId=`, as omitted."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_values(cls, parameters: dict[str, Any]) -> dict[str, Any]:
+        return {name: value for name, value in parameters.items() if value != ""}
 
 
 class ItemList(Schema, Generic[Item]):

@@ -1,7 +1,9 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated
+from urllib.parse import urlsplit
 
 from fastapi import Depends, Request
 from pydantic import Field, ValidationError, field_validator
@@ -34,6 +36,16 @@ class Settings(BaseSettings):
         if isinstance(value, str) and any(marker in value.lower() for marker in PLACEHOLDER_MARKERS):
             raise ValueError("the value is a placeholder")
         return value
+
+    @field_validator("smtp_url")
+    @classmethod
+    def check_smtp_address(cls, smtp_url: str) -> str:
+        # The error of urlsplit quotes the port, which is then a part of the password.
+        with suppress(ValueError):
+            url = urlsplit(smtp_url)
+            if url.hostname and url.port != 0 and "@" not in url.path + url.query + url.fragment:
+                return smtp_url
+        raise ValueError("the host or port is invalid; percent-encode /, ? and # in the password")
 
     @field_validator("public_url")
     @classmethod

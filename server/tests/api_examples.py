@@ -116,7 +116,8 @@ class ExampleFactory:
             "isPaused": False,
             "sequence": 1,
         }
-        return work.put_yard(self.admin, schedule=schedule)
+        [yard_id] = work.create_yard_ids(self.company.admin, 1)
+        return work.put_yard(self.admin, yard_id, schedule=schedule)
 
     def build_proof_photo_request(self):
         job = self.create_completed_job()

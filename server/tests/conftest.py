@@ -1,12 +1,13 @@
 """A run has its own database and one app. Tests are isolated by having their own organizations."""
 
 from contextlib import ExitStack
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime, time, timedelta
 from uuid import uuid4
 
 import bcrypt
 import jwt
 import pytest
+import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
@@ -15,6 +16,9 @@ from swath.auth.tokens import JWT_ALGORITHM, generate_token, hash_token
 from swath.main import create_app
 from swath.models import Device, Organization, PendingTask, User
 from swath.settings import Settings
+from tests.api_examples import ExampleFactory
+from tests.company import Company
+from tests.field_work import TODAY, create_job
 from tests.support import (
     PASSWORD,
     DatabaseClient,
@@ -156,3 +160,21 @@ def other_mower(create_user, organization):
 def foreign_admin(create_user, create_organization):
     """The admin of another organization."""
     return create_user(create_organization("Rival Lawns"), "admin", display_name="Rita Rival")
+
+
+@pytest.fixture
+def job(admin, mower):
+    """A scheduled job of `mower` for today."""
+    return create_job(admin, mower)
+
+
+@pytest.fixture
+def example_factory(admin, mower, settings):
+    return ExampleFactory(Company(admin, mower), settings.database_url)
+
+
+@pytest.fixture
+def midday_clock():
+    """Stop the clock in the middle of TODAY, for a rule that depends on the date or on elapsed time."""
+    with time_machine.travel(datetime.combine(TODAY, time(18), UTC), tick=False):
+        yield

@@ -14,6 +14,8 @@ from PIL import Image
 from swath.timestamps import get_today
 
 TIME_ZONE = "America/Chicago"
+# Read once, so that a test that runs across midnight still refers to one day.
+TODAY = get_today(TIME_ZONE)
 YARD_LAT, YARD_LNG = 41.78, -72.52
 METERS_PER_DEGREE = 6_371_000 * math.pi / 180
 START_TIME = datetime(2024, 6, 4, 14, 0, tzinfo=UTC)
@@ -28,7 +30,7 @@ def generate_updated_at():
 
 
 def get_date(day_offset=0):
-    return (get_today(TIME_ZONE) + timedelta(days=day_offset)).isoformat()
+    return (TODAY + timedelta(days=day_offset)).isoformat()
 
 
 def get_lat_north_of_yard(distance_m):

@@ -12,17 +12,10 @@ import pytest
 from hypothesis import Phase, given, settings
 from hypothesis import strategies as st
 
-from swath.main import create_unconfigured_app
-from tests.api_examples import EXAMPLE_BUILDERS, ExampleFactory
-from tests.company import create_company
+from tests.api_examples import EXAMPLE_BUILDERS
+from tests.openapi import OPERATIONS, get_body_schema
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "25"))
-OPENAPI = create_unconfigured_app().openapi()
-OPERATIONS = {
-    f"{method.upper()} {path}": operation
-    for path, operations in OPENAPI["paths"].items()
-    for method, operation in operations.items()
-}
 
 BOUNDARY_VALUES = [
     *[
@@ -79,13 +72,12 @@ def list_targets(endpoint, request):
     segments = endpoint.split(" ")[1].split("/")
     targets = [("url", index) for index, segment in enumerate(segments) if segment.startswith("{")]
     targets += [("params", item["name"]) for item in operation.get("parameters", []) if item["in"] == "query"]
-    for media_type, content in operation.get("requestBody", {}).get("content", {}).items():
-        schema = OPENAPI["components"]["schemas"][content["schema"]["$ref"].rsplit("/", 1)[1]]
-        if media_type == "application/json":
-            body = dict.fromkeys(schema["properties"]) | request.options["json"]
-            targets += [("json", *path) for path in list_json_paths(body)]
-        else:
-            targets += [("data", name) for name in schema["properties"]]
+    if properties := get_body_schema(endpoint, "application/json").get("properties"):
+        body = dict.fromkeys(properties) | request.options["json"]
+        targets += [("json", *path) for path in list_json_paths(body)]
+    targets += [
+        ("data", name) for name in get_body_schema(endpoint, "multipart/form-data").get("properties", {})
+    ]
     return targets or [("params", "unknown")]
 
 
@@ -123,16 +115,11 @@ def test_every_endpoint_has_an_example():
     assert set(OPERATIONS) <= set(EXAMPLE_BUILDERS)
 
 
-@pytest.fixture
-def factory(client, settings):
-    return ExampleFactory(create_company(client), settings.database_url)
-
-
 @pytest.mark.parametrize("endpoint", EXAMPLE_BUILDERS)
-def test_hostile_value_never_causes_a_server_error(client, factory, endpoint):
+def test_hostile_value_never_causes_a_server_error(client, example_factory, endpoint):
     build_request = EXAMPLE_BUILDERS[endpoint]
-    assert build_request(factory).send(client).is_success
-    request = build_request(factory)
+    assert build_request(example_factory).send(client).is_success
+    request = build_request(example_factory)
 
     @settings(
         max_examples=EXAMPLE_COUNT, derandomize=True, database=None, deadline=None, phases=[Phase.generate]
@@ -144,6 +131,6 @@ def test_hostile_value_never_causes_a_server_error(client, factory, endpoint):
         assert response.status_code < 500
         # An accepted write would make its repetitions stale, and they would skip most of the endpoint.
         if response.is_success and request.method != "GET":
-            request = build_request(factory)
+            request = build_request(example_factory)
 
     send_mutated_request()

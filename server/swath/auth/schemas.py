@@ -3,11 +3,12 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, Field
 
 from swath.auth.passwords import MAX_PASSWORD_BYTES
+from swath.mail.addresses import normalize_email
 from swath.models import Language, Role, UserStatus
-from swath.schemas import Name, Schema, Text
+from swath.schemas import Name, RequestBody, Schema, Text
 
 MIN_PASSWORD_LENGTH = 8
 TIME_ZONES = available_timezones() - {"Factory", "localtime"}
@@ -25,7 +26,7 @@ def validate_time_zone(time_zone: str) -> str:
     return time_zone
 
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[Text, Field(max_length=254), AfterValidator(normalize_email)]
 Password = Annotated[str, Field(min_length=1), AfterValidator(validate_password_size)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH), AfterValidator(validate_password_size)]
 TimeZone = Annotated[str, AfterValidator(validate_time_zone)]
@@ -64,7 +65,7 @@ class AccessToken(Schema):
     access_token: str
 
 
-class SignUpRequest(Schema):
+class SignUpRequest(RequestBody):
     organization_name: Name
     display_name: Name
     email: Email
@@ -105,7 +106,7 @@ class ResetPasswordRequest(Schema):
     password: NewPassword
 
 
-class InviteRequest(Schema):
+class InviteRequest(RequestBody):
     email: Email
     language: Language = "en"
 

@@ -6,12 +6,23 @@ from pydantic import Field, model_validator
 
 from swath.models import FlagReason, IssueStatus, IssueType, JobEventType, JobStatus
 from swath.photos.schemas import Photo
-from swath.schemas import CalendarDate, ItemList, ItemPage, Latitude, Longitude, Schema, Text, Timestamp
+from swath.schemas import (
+    CalendarDate,
+    ItemList,
+    ItemPage,
+    Latitude,
+    Longitude,
+    QueryParameters,
+    RequestBody,
+    Schema,
+    Text,
+    Timestamp,
+)
 
 AccuracyM = Annotated[float, Field(ge=0)]
 
 
-class JobWrite(Schema):
+class JobWrite(RequestBody):
     """The new status, with every start, end and skip field that the phone knows."""
 
     status: JobStatus
@@ -45,15 +56,15 @@ class NoteWrite(Schema):
     created_at: Timestamp
 
 
-class IssueWrite(Schema):
+class IssueWrite(RequestBody):
     job_id: UUID
     type: IssueType
-    text: Annotated[Text, Field(max_length=1000)]
+    text: Annotated[Text, Field(max_length=1000)] = ""
     photo_id: UUID | None = None
     created_at: Timestamp
 
 
-class JobFilters(Schema):
+class JobFilters(QueryParameters):
     yard_id: UUID | None = None
     mower_id: UUID | None = None
     status: JobStatus | None = None

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from swath.auth.link_texts import LinkKind, format_link_texts
 from swath.auth.tokens import derive_link_token
+from swath.mail.addresses import encode_recipient
 from swath.models import Language
 from swath.outbox import enqueue_task
 from swath.pages import templates
@@ -61,7 +62,7 @@ def build_link_mail(
 
     message = EmailMessage()
     message["From"] = settings.mail_from
-    message["To"] = recipient
+    message["To"] = encode_recipient(recipient)
     message["Subject"] = sanitize_header(texts["title"])
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)

@@ -4,13 +4,12 @@ from swath.models.accounts import (
     Language,
     Organization,
     PasswordReset,
-    PendingTask,
-    RateLimitCounter,
     Role,
     User,
     UserStatus,
 )
 from swath.models.base import Base, get_current_time
+from swath.models.infrastructure import PendingTask, RateLimitCounter
 from swath.models.jobs import (
     FlagReason,
     Issue,

@@ -1,9 +1,8 @@
 from datetime import datetime
-from typing import Any, Literal
+from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from swath.models.base import Base, get_current_time
@@ -85,21 +84,3 @@ class PasswordReset(Base):
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="raise")
-
-
-class PendingTask(Base):
-    """A background task, committed with the change that caused it and not yet sent to Celery."""
-
-    __tablename__ = "pending_tasks"
-
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    name: Mapped[str]
-    arguments: Mapped[dict[str, Any]] = mapped_column(JSONB)
-
-
-class RateLimitCounter(Base):
-    __tablename__ = "rate_limit_counters"
-
-    key: Mapped[str] = mapped_column(primary_key=True)
-    hit_count: Mapped[int]
-    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from fastapi import UploadFile
+from pydantic import Field
 
 from swath.models import PhotoKind
 from swath.schemas import Schema, Timestamp
@@ -24,3 +25,5 @@ class Photo(Schema):
     kind: PhotoKind
     storage_key: str
     taken_at: datetime
+    lat: None = Field(default=None, description="Location is read only at Start and Complete.")
+    lng: None = None

@@ -6,7 +6,17 @@ from pydantic import Field, model_validator
 
 from swath.errors import ErrorResponse
 from swath.models import DEFAULT_RADIUS_M
-from swath.schemas import CalendarDate, ItemList, Latitude, Longitude, Name, Schema, Text, Timestamp
+from swath.schemas import (
+    CalendarDate,
+    ItemList,
+    Latitude,
+    Longitude,
+    Name,
+    RequestBody,
+    Schema,
+    Text,
+    Timestamp,
+)
 
 Address = Annotated[Text, Field(min_length=1, max_length=200)]
 ClientName = Annotated[Text, Field(max_length=80)]
@@ -24,7 +34,7 @@ class YardSchedule(Schema):
     sequence: int | None = Field(ge=1, le=10_000, description="The yard's usual position in its route.")
 
 
-class YardWrite(Schema):
+class YardWrite(RequestBody):
     name: Name
     address: Address
     lat: Latitude | None = None

@@ -1,19 +1,13 @@
 """Account requests with valid defaults."""
 
+from tests.company import build_acceptance_body, build_sign_up_body, get_link_token
 from tests.support import PASSWORD, generate_email
 
 NEW_PASSWORD = "a different password"
 
 
 def sign_up(client, **fields):
-    defaults = {
-        "organizationName": "Green Acres",
-        "displayName": "Dana",
-        "email": generate_email(),
-        "password": PASSWORD,
-        "timeZone": "America/Chicago",
-    }
-    return client.post("/auth/signup", json=defaults | fields)
+    return client.post("/auth/signup", json=build_sign_up_body() | fields)
 
 
 def log_in(client, email, password=PASSWORD):
@@ -33,12 +27,11 @@ def create_invite(admin, **fields):
 
 
 def get_invite_token(invite):
-    return invite["inviteUrl"].rsplit("/", 1)[1]
+    return get_link_token(invite["inviteUrl"])
 
 
-def accept_invite(client, invite):
-    body = {"token": get_invite_token(invite), "displayName": "Luis", "password": NEW_PASSWORD}
-    return client.post("/auth/accept-invite", json=body)
+def accept_invite(client, invite, **fields):
+    return client.post("/auth/accept-invite", json=build_acceptance_body(invite) | fields)
 
 
 def request_reset(client, email):

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
-from tests.accounts.requests import accept_invite, create_invite, get_invite_token, log_in
+from tests.accounts.requests import NEW_PASSWORD, accept_invite, create_invite, get_invite_token, log_in
 from tests.support import get_error, run_concurrently
 
 
@@ -64,7 +64,7 @@ def test_a_new_invite_replaces_an_expired_one(admin, invite):
 
 def test_accepting_never_changes_an_existing_account(client, admin, foreign_admin):
     invite = create_invite(admin, email=foreign_admin.email).json()
-    assert get_error(accept_invite(client, invite)) == (409, "email_in_use")
+    assert get_error(accept_invite(client, invite, password=NEW_PASSWORD)) == (409, "email_in_use")
     assert log_in(client, foreign_admin.email).json()["user"]["orgId"] == str(foreign_admin.org_id)
 
 

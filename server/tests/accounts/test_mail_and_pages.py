@@ -34,6 +34,11 @@ def test_an_organization_name_stays_text_in_the_mail(admin, take_mails):
     assert "&lt;b&gt;{x}&lt;/b&gt;" in mail.get_body("html").get_content()
 
 
+def test_an_international_domain_is_addressed_in_punycode(admin, take_mails):
+    create_invite(admin, email="luis@peña.example.com")
+    assert [mail["To"] for mail in take_mails()] == ["luis@xn--pea-8ma.example.com"]
+
+
 def test_the_mail_task_holds_no_token(admin, take_tasks):
     invite = create_invite(admin).json()
     [task] = take_tasks()

@@ -30,6 +30,10 @@ def test_sign_up_trims_and_lowercases_the_email(client):
     assert sign_up(client, email=f" {email.upper()} ").json()["user"]["email"] == email
 
 
+def test_sign_up_accepts_the_reserved_test_domain(client):
+    assert sign_up(client, email=generate_email().replace(".com", ".test")).status_code == 200
+
+
 def test_sign_up_refuses_an_email_in_use(client, mower):
     assert get_error(sign_up(client, email=mower.email)) == (409, "email_in_use")
 

@@ -35,3 +35,10 @@ def test_a_weak_or_placeholder_secret_stops_start_up(monkeypatch, secret):
     monkeypatch.setenv("JWT_SECRET", secret)
     with pytest.raises(SystemExit, match="JWT_SECRET"):
         load_settings()
+
+
+@pytest.mark.parametrize("password", ["s3cret/x", "s3cret#x", "123/s3cret"])
+def test_an_unencoded_smtp_password_stops_start_up_without_being_printed(monkeypatch, password):
+    monkeypatch.setenv("SMTP_URL", f"smtps://user:{password}@mail.example.com")
+    with pytest.raises(SystemExit, match=r"SMTP_URL(?!.*s3cret)"):
+        load_settings()

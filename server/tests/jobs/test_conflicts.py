@@ -1,6 +1,6 @@
 """Writes that arrive late, twice, out of order or from a wrong clock."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import pytest
 
@@ -30,7 +30,7 @@ from tests.field_work import (
     start_job,
 )
 
-TOMORROW = (datetime.now(UTC) + timedelta(days=1)).isoformat()
+FAR_FUTURE = "2099-01-01T00:00:00Z"
 
 
 def test_stale_write_returns_the_stored_job(admin, mower, job):
@@ -85,7 +85,7 @@ def test_skip_delivers_a_start_that_was_never_stored(mower, job):
     assert get_json(put_skip(mower, job, **START_FIELDS))["startLat"] == YARD_LAT
 
 
-@pytest.mark.parametrize("updated_at", [LONG_AGO, TOMORROW])
+@pytest.mark.parametrize("updated_at", [LONG_AGO, FAR_FUTURE])
 @pytest.mark.parametrize("put_status", [put_start, put_skip, put_completion])
 def test_repeated_write_adds_no_event(mower, job, put_status, updated_at):
     add_photos(mower, job, "before", "after")
@@ -102,7 +102,7 @@ def test_first_write_is_accepted_from_a_slow_clock(mower, job):
 
 
 def test_fast_clock_does_not_block_later_writes(admin, mower, job):
-    start_job(mower, job, updatedAt=TOMORROW)
+    start_job(mower, job, updatedAt=FAR_FUTURE)
 
     response = put_skip(admin, job, updatedAt=datetime.now(UTC).isoformat())
 
@@ -110,9 +110,9 @@ def test_fast_clock_does_not_block_later_writes(admin, mower, job):
 
 
 def test_proof_from_the_future_is_stored_unchanged(mower, job):
-    completed_job = complete_job(mower, job, completedAt="2099-01-01T00:00:00Z")
+    completed_job = complete_job(mower, job, completedAt=FAR_FUTURE)
 
-    assert completed_job["completedAt"] == "2099-01-01T00:00:00Z"
+    assert completed_job["completedAt"] == FAR_FUTURE
 
 
 def test_reorder_does_not_make_an_offline_start_stale(admin, mower):

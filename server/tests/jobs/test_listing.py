@@ -11,6 +11,8 @@ from tests.field_work import (
     remove_job,
 )
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 def list_job_ids(user, path="/jobs", **parameters):
     return [job["id"] for job in get_json(user.get(path, params=parameters))["items"]]

@@ -43,6 +43,10 @@ def test_note_names_its_author(admin, job):
     assert get_json(put_note(admin, job))["authorName"] == "Dana Admin"
 
 
+def test_issue_needs_no_text(mower, job):
+    assert get_json(put_issue(mower, job, text=None))["text"] == ""
+
+
 def test_issue_refers_to_a_stored_photo(mower, job):
     [photo] = add_photos(mower, job, "issue")
 

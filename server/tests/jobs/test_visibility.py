@@ -13,6 +13,8 @@ from tests.field_work import (
     start_job,
 )
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 @pytest.mark.parametrize(
     ("day_offset", "expected_code"), [(-2, None), (-1, "4471"), (0, "4471"), (7, "4471")]

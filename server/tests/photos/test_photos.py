@@ -13,11 +13,6 @@ from tests.support import get_error
 ROTATE_90_CLOCKWISE = 6
 
 
-@pytest.fixture
-def job(admin, mower):
-    return create_job(admin, mower)
-
-
 def create_camera_jpeg():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
@@ -35,6 +30,12 @@ def test_photo_without_metadata_is_served_unchanged(mower, job):
     content = create_jpeg((1600, 1200))
 
     assert upload_and_download(mower, job, content).content == content
+
+
+def test_photo_has_no_position(mower, job):
+    photo = get_json(post_photo(mower, job, content=create_camera_jpeg()))
+
+    assert (photo["lat"], photo["lng"]) == (None, None)
 
 
 def test_photo_is_privately_cacheable(mower, job):
