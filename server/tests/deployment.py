@@ -48,7 +48,7 @@ class ApiProcess(ServerProcess):
             return False
 
     def wait_until_healthy(self):
-        wait_until(self.is_healthy, timeout_seconds=60)
+        wait_until(self.is_healthy)
 
 
 class Deployment:

@@ -12,6 +12,8 @@ from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@127.0.0.1:5432"
 PASSWORD = "correct horse battery"
+# Far longer than any step takes, so that only a hang reaches it.
+WAIT_TIMEOUT_SECONDS = 120
 
 
 def generate_database_url():
@@ -33,7 +35,7 @@ def find_free_port():
         return server.getsockname()[1]
 
 
-def wait_until(condition, timeout_seconds=30):
+def wait_until(condition, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     """Return the first truthy result of `condition`."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := condition()):

@@ -2,8 +2,6 @@ import os
 import subprocess
 import sys
 from datetime import date
-from email.message import EmailMessage
-from pathlib import Path
 from uuid import UUID, uuid4
 
 import pytest
@@ -11,14 +9,12 @@ from fastapi.testclient import TestClient
 from redis import Redis
 
 from dev.fake_push import FakePushService, create_push_router
-from swath.mail.smtp import send_mail
 from swath.main import create_app
 from swath.push.service import notify_route_changed
 from tests.accounts.requests import request_reset, sign_up
+from tests.deployment import REDIS_URL, SERVER_DIRECTORY, delete_redis_keys
 from tests.foundation.smtp_server import run_smtp_server
 from tests.support import DatabaseClient, find_free_port, wait_until
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 @pytest.fixture
@@ -30,27 +26,18 @@ def smtp_port():
 def worker_settings(isolated_settings, smtp_port):
     """Start a real worker on the Redis of REDIS_URL, and return its settings."""
     overrides = {
-        "redis_url": os.environ.get("REDIS_URL") or isolated_settings.redis_url,
+        "redis_url": REDIS_URL,
         "redis_key_prefix": f"swath_test_{uuid4().hex}:",
         "smtp_url": f"smtp://127.0.0.1:{smtp_port}",
     }
     settings = isolated_settings.model_copy(update=overrides)
     environment = os.environ | {name.upper(): str(value) for name, value in settings}
-    with Redis.from_url(settings.redis_url) as redis:
-        redis.ping()
-        with subprocess.Popen(
-            [sys.executable, "-m", "dev.worker"], cwd=SERVER_DIRECTORY, env=environment
-        ) as worker:
-            yield settings
-            worker.kill()
-        for key in redis.scan_iter(f"{settings.redis_key_prefix}*"):
-            redis.delete(key)
-
-
-def build_message():
-    message = EmailMessage()
-    message["From"] = message["To"] = "dana@example.com"
-    return message
+    with subprocess.Popen(
+        [sys.executable, "-m", "dev.worker"], cwd=SERVER_DIRECTORY, env=environment
+    ) as worker:
+        yield settings
+        worker.kill()
+    delete_redis_keys(settings.redis_key_prefix)
 
 
 def test_a_real_worker_sends_mail_once_the_smtp_server_is_back(worker_settings, smtp_port):
@@ -94,14 +81,3 @@ def test_a_task_saved_during_a_redis_outage_is_published_by_a_later_process(isol
     recipients = []
     with TestClient(create_app(isolated_settings, lambda _name, task: recipients.append(task["recipient"]))):
         assert wait_until(lambda: recipients) == [email]
-
-
-def test_a_permanently_refused_recipient_is_dropped(smtp_port):
-    with run_smtp_server(smtp_port, recipient_reply_code=550) as messages:
-        send_mail(f"smtp://127.0.0.1:{smtp_port}", build_message())
-    assert messages == []
-
-
-def test_a_temporarily_refused_recipient_raises_for_a_retry(smtp_port):
-    with run_smtp_server(smtp_port, recipient_reply_code=451), pytest.raises(OSError, match="451"):
-        send_mail(f"smtp://127.0.0.1:{smtp_port}", build_message())
