@@ -5,7 +5,7 @@ from typing import Annotated, Any
 
 import asyncpg
 from fastapi import Depends, Request
-from sqlalchemy import URL, event, make_url
+from sqlalchemy import URL, Executable, Result, event, make_url
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
@@ -33,9 +33,12 @@ def get_async_url(database_url: str) -> URL:
     return url.set(query=query)
 
 
-def create_engine(database_url: str, *, pool_size: int = 5) -> AsyncEngine:
+def create_engine(
+    database_url: str, *, pool_size: int = 5, isolation_level: str = "READ COMMITTED"
+) -> AsyncEngine:
     engine = create_async_engine(
         get_async_url(database_url),
+        isolation_level=isolation_level,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -65,10 +68,25 @@ def is_transient_database_error(error: Exception) -> bool:
 
 class Database:
     def __init__(self, database_url: str, *, pool_size: int = 5) -> None:
-        self.engine = create_engine(database_url, pool_size=pool_size)
+        # Both engines share one pool. The derived one sets and resets its isolation level at each checkout,
+        # so the pool's own level is the one that most requests use.
+        self.autocommit_engine = create_engine(
+            database_url, pool_size=pool_size, isolation_level="AUTOCOMMIT"
+        )
+        self.engine = self.autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
-        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.create_autocommit_session = async_sessionmaker(self.autocommit_engine, expire_on_commit=False)
+
+    async def execute(
+        self, statement: Executable, parameters: dict[str, Any] | None = None
+    ) -> Result[*tuple[Any, ...]]:
+        """Run one statement in autocommit mode, without the cost of a session. Its rows are buffered."""
+        # `async with` would close the connection in a new task, which every request would pay for.
+        connection = await self.autocommit_engine.connect()
+        try:
+            return await connection.execute(statement, parameters)
+        finally:
+            await connection.close()
 
 
 async def get_database(request: Request) -> Database:
@@ -79,8 +97,7 @@ async def get_database(request: Request) -> Database:
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield a session that commits when the endpoint returns and rolls back when it raises.
 
-    A GET runs in autocommit mode, which saves the round trips of BEGIN and COMMIT. An unchanged route poll
-    never uses its session, and skips the work of ending it.
+    A GET runs in autocommit mode, which saves the round trips of BEGIN and COMMIT.
     """
     database: Database = request.app.state.database
     create_session = (
@@ -89,11 +106,9 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     session = create_session()
     try:
         yield session
-        if session.in_transaction():
-            await session.commit()
+        await session.commit()
     finally:
-        if session.in_transaction():
-            await session.close()
+        await session.close()
 
 
 # For work that outlives the endpoint function, such as a streamed response.

@@ -69,6 +69,8 @@ def create_unconfigured_app() -> FastAPI:
         title="Swath API",
         version="1.0.0",
         openapi_url=None,
+        # No OpenTelemetry provider is configured, and FastAPI would look for one on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         lifespan=run_outbox_relay,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}},

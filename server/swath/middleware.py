@@ -1,8 +1,8 @@
 """Request logging, the headers of every response, and the limit on body size."""
 
 import logging
+import secrets
 import time
-import uuid
 from contextvars import ContextVar
 
 from starlette.datastructures import Headers, MutableHeaders
@@ -51,7 +51,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
 
-        request_id = uuid.uuid4().hex
+        request_id = secrets.token_hex(16)
         current_request_id.set(request_id)
         start_time = time.perf_counter()
         status_code = None

@@ -73,12 +73,11 @@ async def get_current_user(request: Request, credentials: BearerCredentials) -> 
         raise build_unauthenticated_error()
 
     database: Database = request.app.state.database
-    async with database.autocommit_engine.connect() as connection:
-        row = (await connection.execute(SELECT_CALLER, {"device_id": device_id})).mappings().first()
+    row = (await database.execute(SELECT_CALLER, {"device_id": device_id})).first()
     if row is None:
         raise build_unauthenticated_error()
 
-    caller = Caller(**row)
+    caller = Caller(**row._asdict())
     require_active_status(caller.status)
     return caller
 

@@ -29,7 +29,11 @@ async def get_job(session: AsyncSession, *, caller: Caller, job_id: UUID) -> Job
 
 async def lock_job(session: AsyncSession, *, caller: Caller, job_id: UUID) -> Job:
     """Return the job for a write, after any concurrent write to its mower's routes has ended."""
-    mower_id = select(Job.mower_id).where(Job.id == job_id, is_visible_to(caller)).scalar_subquery()
+    mower_id: UUID | None = caller.id
+    if caller.is_admin:
+        mower_id = await session.scalar(select(Job.mower_id).where(Job.id == job_id, is_visible_to(caller)))
+    if mower_id is None:
+        raise build_not_found_error("Job")
     await lock_mower_routes(session, org_id=caller.org_id, mower_id=mower_id)
     return await get_job(session, caller=caller, job_id=job_id)
 

@@ -12,7 +12,7 @@ from swath.errors import ApiError, build_not_found_error
 from swath.jobs import schemas
 from swath.jobs.access import build_id_conflict_error, is_visible_to, lock_job
 from swath.jobs.events import restore_if_removed
-from swath.jobs.queries import SELECT_NOTES
+from swath.jobs.queries import load_note
 from swath.models import Issue, Job, Note, Photo, get_current_time
 
 Record = TypeVar("Record", Note, Issue)
@@ -38,8 +38,7 @@ async def add_note(
     job = await lock_job(session, caller=caller, job_id=write.job_id)
     columns = {"id": note_id, "author_id": caller.id, **write.model_dump()}
     await insert_if_absent(session, Note, caller=caller, job=job, columns=columns)
-    rows = await session.execute(SELECT_NOTES.where(Note.id == note_id))
-    return schemas.Note.model_validate(rows.one())
+    return await load_note(session, note_id=note_id)
 
 
 async def report_issue(

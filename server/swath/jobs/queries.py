@@ -1,6 +1,7 @@
 """Reads jobs with their yard, photos, notes and issues in one statement, whatever their number."""
 
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -66,16 +67,18 @@ COLUMNS = dict(Job.__table__.columns.items()) | DERIVED_COLUMNS
 SELECT_JOBS = select(*(COLUMNS[name].label(name) for name in schemas.Job.model_fields)).join_from(Job, User)
 
 # Built once: constructing a statement of this size takes longer than running it.
-SELECT_JOBS_BY_ROUTE = select_json_text(
-    SELECT_JOBS.where(Job.route_id == any_(bindparam("ids")), Job.removed_at.is_(None)).order_by(Job.sequence)
-)
 SELECT_JOBS_BY_ID = select_json_text(
-    SELECT_JOBS.where(Job.id == any_(bindparam("ids"))).order_by(Job.date.desc(), Job.id.desc())
+    SELECT_JOBS.where(Job.id == any_(bindparam("job_ids"))).order_by(Job.date.desc(), Job.id.desc())
 )
+# PostgreSQL reuses the plan of an equality, but plans `= ANY` again for each short array.
+SELECT_JOB_BY_ID = select_json_text(SELECT_JOBS.where(Job.id == bindparam("job_id")))
+SELECT_NOTE_BY_ID = SELECT_NOTES.where(Note.id == bindparam("note_id"))
 
 
 def hide_expired_gate_codes(jobs: list[schemas.Job], *, caller: Caller) -> None:
-    """Leave gate codes only in jobs from yesterday on, or in progress."""
+    """Leave a mower the gate codes of jobs from yesterday on, or in progress. An admin keeps all."""
+    if caller.is_admin:
+        return
     yesterday = get_today(caller.time_zone) - timedelta(days=1)
     for job in jobs:
         if job.is_removed or (job.date < yesterday and job.status != "in_progress"):
@@ -83,31 +86,28 @@ def hide_expired_gate_codes(jobs: list[schemas.Job], *, caller: Caller) -> None:
 
 
 async def fetch_jobs(
-    session: AsyncSession, statement: Select[str], *, caller: Caller, ids: list[UUID]
+    session: AsyncSession, statement: Select[str], *, caller: Caller, parameters: dict[str, Any]
 ) -> list[schemas.Job]:
     connection = await session.connection()
-    rows = await connection.execute(statement, {"ids": ids})
+    rows = await connection.execute(statement, parameters)
     jobs = JOB_LIST_ADAPTER.validate_json(rows.scalar_one(), by_alias=False, by_name=True)
-    if not caller.is_admin:
-        hide_expired_gate_codes(jobs, caller=caller)
+    hide_expired_gate_codes(jobs, caller=caller)
     return jobs
-
-
-async def load_route_jobs(
-    session: AsyncSession, *, caller: Caller, route_ids: list[UUID]
-) -> list[schemas.Job]:
-    """Return the jobs of routes that `caller` is known to see, in sequence."""
-    return await fetch_jobs(session, SELECT_JOBS_BY_ROUTE, caller=caller, ids=route_ids)
 
 
 async def load_jobs(session: AsyncSession, *, caller: Caller, job_ids: list[UUID]) -> list[schemas.Job]:
     """Return jobs that `caller` is known to see, latest date first."""
-    return await fetch_jobs(session, SELECT_JOBS_BY_ID, caller=caller, ids=job_ids)
+    return await fetch_jobs(session, SELECT_JOBS_BY_ID, caller=caller, parameters={"job_ids": job_ids})
 
 
 async def load_job(session: AsyncSession, *, caller: Caller, job_id: UUID) -> schemas.Job:
-    [job] = await load_jobs(session, caller=caller, job_ids=[job_id])
+    [job] = await fetch_jobs(session, SELECT_JOB_BY_ID, caller=caller, parameters={"job_id": job_id})
     return job
+
+
+async def load_note(session: AsyncSession, *, note_id: UUID) -> schemas.Note:
+    rows = await session.execute(SELECT_NOTE_BY_ID, {"note_id": note_id})
+    return schemas.Note.model_validate(rows.one())
 
 
 async def load_events(session: AsyncSession, *, job_id: UUID) -> list[schemas.JobEvent]:

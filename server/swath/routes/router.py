@@ -4,13 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from swath.auth.dependencies import AdminUser, CurrentUser
-from swath.database import DatabaseSession
+from swath.database import Database, DatabaseSession
 from swath.errors import build_validation_error
-from swath.revisions import build_etag, is_not_modified
+from swath.revisions import is_not_modified
 from swath.routes import queries, service
 from swath.routes.schemas import Route, RouteList, RouteWrite
+from swath.routes.versions import load_route_version
 from swath.schemas import CalendarDate
-from swath.timestamps import get_today
 
 MAX_RANGE_DAYS = 42
 
@@ -24,28 +24,31 @@ async def list_routes(
     from_date: Annotated[CalendarDate, Query(alias="from")],
     to_date: Annotated[CalendarDate, Query(alias="to")],
     caller: CurrentUser,
-    session: DatabaseSession,
+    is_changed_only: Annotated[bool, Query(alias="changedOnly")] = False,
 ) -> RouteList | Response:
-    """List the routes of up to 42 days, and any earlier one that holds the caller's job in progress."""
+    """List the routes of up to 42 days, and any earlier one that holds the caller's job in progress.
+
+    `changedOnly` leaves out each member whose routes have not changed since the ETag in If-None-Match.
+    """
     if not 0 <= (to_date - from_date).days < MAX_RANGE_DAYS:
         raise build_validation_error({"to": f"The range must cover 1 to {MAX_RANGE_DAYS} days."})
-    await queries.record_sync(session, caller=caller)
+    # Not a dependency: resolving one adds about 5% to an unchanged poll.
+    database: Database = request.app.state.database
+    await queries.record_sync(database, caller=caller)
 
-    # The revisions are read before the routes, so a concurrent write can only make the ETag too old.
-    etag = build_etag(
-        caller.id,
-        caller.role,
-        caller.organization_revision,
-        await queries.get_route_revision(session, caller=caller),
-        from_date,
-        to_date,
-        get_today(caller.time_zone),  # Gate codes expire at midnight.
+    # The version is read before the routes, so a concurrent write can only make the ETag too old.
+    version = await load_route_version(database, caller=caller, from_date=from_date, to_date=to_date)
+    if is_not_modified(request, version.etag):
+        return Response(status_code=304, headers={"ETag": version.etag})
+    response.headers["ETag"] = version.etag
+
+    known_etag = request.headers.get("If-None-Match", "")
+    unchanged_mower_ids = version.list_unchanged_mower_ids(known_etag) if is_changed_only else []
+    mower_ids = [mower_id for mower_id in version.revisions if mower_id not in unchanged_mower_ids]
+    routes = await queries.load_routes(
+        database, caller=caller, mower_ids=mower_ids, from_date=from_date, to_date=to_date
     )
-    if is_not_modified(request, etag):
-        return Response(status_code=304, headers={"ETag": etag})
-    response.headers["ETag"] = etag
-    routes = await queries.load_routes(session, caller=caller, from_date=from_date, to_date=to_date)
-    return RouteList(items=routes)
+    return RouteList(items=routes, unchanged_mower_ids=unchanged_mower_ids)
 
 
 @router.put("/routes/{route_id}")

@@ -40,4 +40,6 @@ class Route(Schema):
 
 
 class RouteList(ItemList[Route]):
-    pass
+    unchanged_mower_ids: list[UUID] = Field(
+        description="With `changedOnly`, the members whose routes in the range are left out of `items`."
+    )

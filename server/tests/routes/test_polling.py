@@ -45,7 +45,7 @@ def job(admin, mower):
 
 @pytest.fixture
 def count_queries(client):
-    engine = client.app.state.database.engine.sync_engine
+    engine = client.app.state.database.autocommit_engine.sync_engine
 
     @contextmanager
     def record_statements():
