@@ -5,13 +5,13 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from swath.jobs.schemas import Job
-from swath.schemas import CalendarDate, ItemList, Schema, Timestamp
+from swath.schemas import CalendarDate, ItemList, RequestBody, Schema, Timestamp
 
 MAX_STOP_COUNT = 100
 MAX_REMOVED_YARD_COUNT = 500
 
 
-class RouteWrite(Schema):
+class RouteWrite(RequestBody):
     mower_id: UUID
     date: CalendarDate
     yard_ids: list[UUID] = Field(max_length=MAX_STOP_COUNT)

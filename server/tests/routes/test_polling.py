@@ -23,6 +23,8 @@ from tests.field_work import (
     start_job,
 )
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 VISIBLE_CHANGES = {
     "added job": lambda admin, mower, job: create_job(admin, mower),
     "removed job": remove_job,
@@ -87,6 +89,10 @@ def test_unchanged_poll_runs_one_query(mower, job, count_queries):
     etag = get_etag(mower)
 
     assert count_queries(lambda: request_routes(mower, etag=etag)) == 1
+
+
+def test_full_day_runs_two_queries(mower, job, count_queries):
+    assert count_queries(lambda: request_routes(mower)) == 2
 
 
 @pytest.mark.parametrize("apply_change", VISIBLE_CHANGES.values(), ids=VISIBLE_CHANGES.keys())

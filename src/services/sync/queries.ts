@@ -1,9 +1,10 @@
 import { fetchJob, fetchReviewJobs } from '@services/job.service';
 import { fetchRoutes } from '@services/route.service';
+import type { RouteList } from '@services/route.service';
 import { fetchTeam } from '@services/session.service';
 import { fetchYards } from '@services/yard.service';
 import type { VersionedResponse } from '@services/httpClient';
-import type { DateRange, Route, Yard } from '@typings/api';
+import type { DateRange, Yard } from '@typings/api';
 
 import type { Cache, Refresh } from './cache';
 import type { SyncContext } from './context';
@@ -44,19 +45,28 @@ export function createQueries(
   }
 
   function createVersionedQuery<Body>(key: string[], refresh: VersionedRefresh<Body>): CacheQuery {
-    let etag: string | undefined;
+    let sentEtag: string | undefined;
+    let receivedEtag: string | undefined;
+
+    function getValidEtag(data: ServerData): string | undefined {
+      const version = versions.get(key.join());
+      const isIntact = refresh.tableNames.every(name => version?.data[name] === data[name]);
+      return isIntact ? version?.etag : undefined;
+    }
+
     return createQuery(key, {
       async fetch() {
-        const version = versions.get(key.join());
-        const { serverData } = store.getState();
-        const isIntact = refresh.tableNames.every(name => version?.data[name] === serverData[name]);
-        const response = await refresh.fetch(isIntact ? version?.etag : undefined);
-        etag = response?.etag;
+        sentEtag = getValidEtag(store.getState().serverData);
+        const response = await refresh.fetch(sentEtag);
+        receivedEtag = response?.etag;
         return response?.data ?? null;
       },
       apply: refresh.apply,
       onStored(result) {
-        versions.set(key.join(), { etag: result.isExact ? etag : undefined, data: result.after });
+        // The answer to an ETag may be partial, so it relies on the tables that the ETag describes.
+        const isBaseIntact = sentEtag === undefined || sentEtag === getValidEtag(result.before);
+        const etag = result.isExact && isBaseIntact ? receivedEtag : undefined;
+        versions.set(key.join(), { etag, data: result.after });
         refresh.onStored?.(result);
       },
     });
@@ -66,10 +76,11 @@ export function createQueries(
     const prefetched = getPrefetchRange(getToday(), getUser().role);
     const isCovered = isInRange(requested.from, prefetched) && isInRange(requested.to, prefetched);
     const range = isCovered ? prefetched : requested;
-    return createVersionedQuery<{ items: Route[] }>(['routes', range.from, range.to], {
+    return createVersionedQuery<RouteList>(['routes', range.from, range.to], {
       tableNames: ['routes', 'jobs'],
       fetch: etag => fetchRoutes(api, range, etag),
-      apply: (draft, { items }) => storeRoutes(draft, range, items),
+      apply: (draft, { items, unchangedMowerIds }) =>
+        storeRoutes(draft, range, items, unchangedMowerIds),
       onStored: ({ before, after }) =>
         onRoutesChanged(
           findChangedDates(before, after, { mowerId: getUser().id, today: getToday() }),

@@ -36,10 +36,15 @@ export function storeJobInRoute(data: ServerData, job: Job): void {
   }
 }
 
-/** Replaces the routes of `range` with the server's answer for it. */
-export function storeRoutes(data: ServerData, range: DateRange, routes: Route[]): void {
+/** Replaces the routes of `range` with the server's answer for it, which omits `unchangedMowerIds`. */
+export function storeRoutes(
+  data: ServerData,
+  range: DateRange,
+  routes: Route[],
+  unchangedMowerIds: string[] = [],
+): void {
   Object.values(data.routes)
-    .filter(route => isInRange(route.date, range))
+    .filter(route => isInRange(route.date, range) && !unchangedMowerIds.includes(route.mowerId))
     .forEach(route => removeRoute(data, route.id));
   routes.forEach(route => storeRoute(data, route));
   const dates = [...(data.lists.routeDates ?? []), ...listDates(range.from, range.to)];
