@@ -37,6 +37,20 @@ describe('planWeek', () => {
     ]);
   });
 
+  it('adds no job for a yard that was postponed to the following week', () => {
+    const laterRoutes = [buildRoute('luis', '2027-06-14', ['a'])];
+
+    expect(plan({ yards: [buildScheduledYard('a')], laterRoutes }).routes).toEqual([]);
+  });
+
+  it('plans a yard whose next visit is already planned', () => {
+    const laterRoutes = [buildRoute('luis', '2027-06-15', ['a'])];
+
+    expect(plan({ yards: [buildScheduledYard('a')], laterRoutes }).routes).toMatchObject([
+      { yardIds: ['a'] },
+    ]);
+  });
+
   it('keeps the usual stop order, with yards that have none last', () => {
     const yards = [
       buildScheduledYard('a'),

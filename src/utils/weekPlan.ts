@@ -2,7 +2,7 @@ import type { DateRange, Route, Yard } from '@typings/api';
 import { DAYS_PER_WEEK, getWeekStart, shiftDate, type IsoDate } from '@utils/dates';
 import type { RouteChange } from '@utils/moveJobs';
 import { findRoute, getYardIds, MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
-import { getDueDateInWeek } from '@utils/schedules';
+import { getDueDateInWeek, getNextDueDate } from '@utils/schedules';
 
 export type PlannedRoute = Omit<RouteChange, 'removedYardIds'> & { addedYards: Yard[] };
 
@@ -13,7 +13,7 @@ export type WeekPlan = {
   routes: PlannedRoute[];
   /** Yards that are due and have no job that week, but get none. */
   omittedYards: { yard: Yard; reason: OmissionReason }[];
-  /** Yards that are due and already have a job that week. */
+  /** Yards that are due and already have a job that week, or one postponed to the next. */
   alreadyPlannedCount: number;
 };
 
@@ -28,6 +28,15 @@ export function getUsualSequence(yard: Yard): number {
   return yard.schedule?.sequence ?? Number.MAX_SAFE_INTEGER;
 }
 
+/** A later job that precedes the yard's next due date is the visit of `dueDate`, moved. */
+function isPostponed(yard: Yard, dueDate: IsoDate, laterRoutes: Route[]): boolean {
+  const nextDueDate = yard.schedule && getNextDueDate(yard.schedule, shiftDate(dueDate, 1));
+  return laterRoutes.some(
+    route =>
+      nextDueDate && route.date < nextDueDate && route.jobs.some(job => job.yardId === yard.id),
+  );
+}
+
 /**
  * Computes the jobs that the yards' schedules call for in the seven days from `weekStart`.
  * `weekRoutes` must cover all seven days, or a yard that was moved would get a second job.
@@ -37,9 +46,11 @@ export function planWeek(input: {
   today: string;
   yards: Yard[];
   weekRoutes: Route[];
+  /** The routes of the following week, where known. */
+  laterRoutes?: Route[];
   activeMowerIds: string[];
 }): WeekPlan {
-  const { weekStart, today, yards, weekRoutes, activeMowerIds } = input;
+  const { weekStart, today, yards, weekRoutes, laterRoutes = [], activeMowerIds } = input;
   const plannedYardIds = new Set(weekRoutes.flatMap(getYardIds));
   const routesByKey = new Map<string, PlannedRoute>();
   const omittedYards: WeekPlan['omittedYards'] = [];
@@ -59,7 +70,7 @@ export function planWeek(input: {
       addedYards: [],
     };
 
-    if (plannedYardIds.has(yard.id)) {
+    if (plannedYardIds.has(yard.id) || isPostponed(yard, date, laterRoutes)) {
       alreadyPlannedCount += 1;
     } else if (!activeMowerIds.includes(mowerId)) {
       omittedYards.push({ yard, reason: 'inactive_mower' });

@@ -4,7 +4,7 @@ import { useActiveMembers } from '@hooks/useActiveMembers';
 import { useRoutes } from '@hooks/useRoutes';
 import { useToday } from '@hooks/useToday';
 import { useYards } from '@hooks/useYards';
-import { type IsoDate } from '@utils/dates';
+import { DAYS_PER_WEEK, shiftDate, type IsoDate } from '@utils/dates';
 import { getWeekRange, planWeek, type WeekPlan } from '@utils/weekPlan';
 
 type WeekPlanQuery = { data: WeekPlan | undefined; error: unknown; refetch: () => unknown };
@@ -15,6 +15,8 @@ export function useWeekPlan(weekStart: IsoDate): WeekPlanQuery {
   const yards = useYards();
   const members = useActiveMembers();
   const routes = useRoutes(weekStart, getWeekRange(weekStart).to);
+  const nextWeek = getWeekRange(shiftDate(weekStart, DAYS_PER_WEEK));
+  const { data: laterRoutes } = useRoutes(nextWeek.from, nextWeek.to);
 
   const data = useMemo(
     () =>
@@ -26,9 +28,10 @@ export function useWeekPlan(weekStart: IsoDate): WeekPlanQuery {
         today,
         yards: yards.data,
         weekRoutes: routes.data,
+        laterRoutes,
         activeMowerIds: members.data.map(member => member.id),
       }),
-    [weekStart, today, yards.data, members.data, routes.data],
+    [weekStart, today, yards.data, members.data, routes.data, laterRoutes],
   );
 
   return {
