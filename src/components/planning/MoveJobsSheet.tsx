@@ -56,7 +56,7 @@ export function MoveJobsSheet({
   const [mowerId, setMowerId] = useState<string | null>(null);
 
   const scheduledJobs = openingJobs.filter(job => job.status === 'scheduled');
-  const members = membersQuery.data?.filter(member => member.id !== excludedMowerId) ?? [];
+  const members = membersQuery.data ?? [];
   const isMowerMissing = excludedMowerId !== undefined && mowerId === null;
   const move = useJobMove(
     scheduledJobs,
@@ -84,6 +84,7 @@ export function MoveJobsSheet({
 
   const sourceMowerIds = new Set(scheduledJobs.map(job => job.mowerId));
   const mowerOptions = members
+    .filter(member => member.id !== excludedMowerId)
     .filter(member => sourceMowerIds.size > 1 || !sourceMowerIds.has(member.id))
     .map(member => ({ value: member.id, label: member.displayName }));
   const keepOption = {
