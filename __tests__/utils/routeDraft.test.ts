@@ -27,6 +27,22 @@ describe('getStops', () => {
     expect(getStopIds(['a'], addYards(EMPTY_DRAFT, ['a']))).toEqual(['a']);
   });
 
+  it('gives no coordinates to a stop whose pin is unconfirmed', () => {
+    const yards = new Map([['a', buildYard('a', { lat: 40, lng: -89, isPinConfirmed: false })]]);
+
+    expect(getStops(buildJobs(['a']), EMPTY_DRAFT, yards)).toMatchObject([
+      { lat: null, lng: null },
+    ]);
+  });
+
+  it('uses a pin that was confirmed after the job started', () => {
+    const yards = new Map([['a', buildYard('a', { lat: 40, lng: -89, isPinConfirmed: true })]]);
+
+    expect(getStops(buildJobs(['a:completed']), EMPTY_DRAFT, yards)).toMatchObject([
+      { lat: 40, lng: -89 },
+    ]);
+  });
+
   it('leaves out an archived yard', () => {
     expect(getStopIds([], addYards(EMPTY_DRAFT, ['archived']))).toEqual([]);
   });

@@ -126,3 +126,8 @@ export function formatElapsedTime(elapsedMs: number): string {
   const seconds = String(totalSeconds % 60).padStart(2, '0');
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }
+
+/** Returns the name to show beside the street line, or undefined when it is that line. */
+export function getDistinctYardName(yard: { name: string; address: string }): string | undefined {
+  return yard.name === getStreetLine(yard.address) ? undefined : yard.name;
+}

@@ -1,4 +1,5 @@
 import type { Job, Route, Yard } from '@typings/api';
+import { getConfirmedPin } from '@utils/distance';
 
 export const MAX_STOPS_PER_ROUTE = 100;
 
@@ -13,6 +14,7 @@ export type EditorDraft = {
   orderedYardIds: string[];
 };
 
+/** `lat` and `lng` are null until the yard's pin is confirmed. */
 export type Stop = Pick<Yard, 'name' | 'address' | 'lat' | 'lng'> & {
   yardId: string;
   /** Null until the route is saved with this yard. */
@@ -50,7 +52,7 @@ export function getMovableJobs(stops: Stop[]): Job[] {
 export function getStops(jobs: Job[], draft: EditorDraft, yardsById: Map<string, Yard>): Stop[] {
   const savedStops = jobs
     .filter(job => job.status !== 'scheduled' || !draft.removedYardIds.includes(job.yardId))
-    .map(job => createStop(job.yardId, job.yard, job));
+    .map(job => createStop(job.yardId, yardsById.get(job.yardId) ?? job.yard, job));
   const addedStops = draft.addedYardIds
     .filter(yardId => !jobs.some(job => job.yardId === yardId))
     .flatMap(yardId => {
@@ -64,8 +66,9 @@ export function getStops(jobs: Job[], draft: EditorDraft, yardsById: Map<string,
   ];
 }
 
-function createStop(yardId: string, yard: Omit<Stop, 'yardId' | 'job'>, job: Job | null): Stop {
-  return { yardId, name: yard.name, address: yard.address, lat: yard.lat, lng: yard.lng, job };
+function createStop(yardId: string, yard: Yard | Job['yard'], job: Job | null): Stop {
+  const { lat, lng } = getConfirmedPin(yard) ?? { lat: null, lng: null };
+  return { yardId, name: yard.name, address: yard.address, lat, lng, job };
 }
 
 export function hasChanges(jobs: Job[], stops: Stop[]): boolean {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -94,6 +95,13 @@ export function RouteCard({ route, member }: RouteCardProps): JSX.Element {
             icon={Flag}
             tone="danger"
             label={t('home.flagged', { count: counts.flagged })}
+          />
+        )}
+        {counts.skipped > 0 && (
+          <StatusTag
+            icon={SkipForward}
+            tone="neutral"
+            label={t('home.skipped', { count: counts.skipped })}
           />
         )}
         {member && (

@@ -9,7 +9,7 @@ import { JobStatusTag } from '@components/jobs/JobStatusTag';
 import { useNow } from '@hooks/useNow';
 import { useRoutes } from '@hooks/useRoutes';
 import type { Job } from '@typings/api';
-import { formatElapsedTime, getStreetLine } from '@utils/format';
+import { formatElapsedTime, getDistinctYardName, getStreetLine } from '@utils/format';
 
 import { YardCard } from './YardCard';
 
@@ -33,7 +33,7 @@ export function JobHeader({ job }: { job: Job }): JSX.Element {
       eyebrow={total && !job.isRemoved ? t('job.stopOf', { sequence, total }) : t('job.title')}
       title={getStreetLine(job.yard.address)}
       titleVariant="display"
-      subtitle={job.yard.name}
+      subtitle={getDistinctYardName(job.yard)}
       summary={<YardCard yard={job.yard} />}
     />
   );

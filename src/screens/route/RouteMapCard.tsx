@@ -1,3 +1,4 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type JSX } from 'react';
@@ -8,6 +9,7 @@ import { Button } from '@components/buttons/Button';
 import { AppText } from '@components/common/AppText';
 import { Card } from '@components/common/Card';
 import { MapPanel } from '@components/common/MapPanel';
+import { Callout } from '@components/feedback/Callout';
 import { MARKER_TONES } from '@components/jobs/markerTones';
 import { Column, Row } from '@components/layout/Stack';
 import { useAsyncAction } from '@hooks/useAsyncAction';
@@ -67,16 +69,24 @@ export function RouteMapCard({ stops, onReorder }: RouteMapCardProps): JSX.Eleme
     AccessibilityInfo.announceForAccessibility(summary);
   });
 
+  if (markers.length === 0) {
+    return (
+      <Callout
+        icon={MapPinOff}
+        tone="neutral"
+        title={t('route.noPins.title')}
+        message={t('route.noPins.message')}
+      />
+    );
+  }
   return (
     <Card variant="flush">
-      {markers.length > 0 && (
-        <MapPanel
-          height={MAP_HEIGHT}
-          accessibilityLabel={t('route.map')}
-          markers={markers}
-          path={markers}
-        />
-      )}
+      <MapPanel
+        height={MAP_HEIGHT}
+        accessibilityLabel={t('route.map')}
+        markers={markers}
+        path={markers}
+      />
       <Column gap="sm" padding="md">
         <Row gap="sm" justify="space-between" isWrapping>
           <Column gap="none">

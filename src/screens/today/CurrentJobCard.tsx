@@ -11,7 +11,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useToday } from '@hooks/useToday';
 import type { Job } from '@typings/api';
 import { getConfirmedPin, getDistanceM } from '@utils/distance';
-import { getStreetLine, joinDetails } from '@utils/format';
+import { getDistinctYardName, getStreetLine, joinDetails } from '@utils/format';
 
 type CurrentJobCardProps = { job: Job; jobs: Job[]; onOpenJob: (jobId: string) => void };
 
@@ -29,6 +29,10 @@ export function CurrentJobCard({ job, jobs, onOpenJob }: CurrentJobCardProps): J
   const today = useToday();
   const isRunning = job.status === 'in_progress';
   const distanceM = isRunning ? null : getDistanceFromPreviousStopM(job, jobs);
+  const details = joinDetails(
+    getDistinctYardName(job.yard),
+    distanceM !== null && t('today.fromLastStop', { distance: formatMiles(distanceM) }),
+  );
 
   return (
     <Card variant="hero" testID="current-job">
@@ -42,12 +46,7 @@ export function CurrentJobCard({ job, jobs, onOpenJob }: CurrentJobCardProps): J
         <AppText variant="display" color="textOnDark">
           {getStreetLine(job.yard.address)}
         </AppText>
-        <AppText color="textSecondaryOnDark">
-          {joinDetails(
-            job.yard.name,
-            distanceM !== null && t('today.fromLastStop', { distance: formatMiles(distanceM) }),
-          )}
-        </AppText>
+        {details ? <AppText color="textSecondaryOnDark">{details}</AppText> : null}
       </Column>
       <Row gap="sm" isWrapping>
         {!isRunning && (

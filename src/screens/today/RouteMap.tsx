@@ -3,6 +3,7 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@components/feedback/Callout';
+import { EmptyState } from '@components/feedback/EmptyState';
 import { MARKER_TONES } from '@components/jobs/markerTones';
 import { Column } from '@components/layout/Stack';
 import { ListGroup } from '@components/lists/ListGroup';
@@ -44,6 +45,15 @@ export function RouteMap({ jobs, currentJob, onOpenJob }: RouteMapProps): JSX.El
   });
   const unmappedCount = jobs.length - markers.length;
 
+  if (markers.length === 0) {
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        title={t('today.noPins.title')}
+        message={t('today.noPins.message')}
+      />
+    );
+  }
   return (
     <>
       <Column isFlexible>

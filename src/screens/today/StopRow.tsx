@@ -6,7 +6,7 @@ import { ListItem } from '@components/lists/ListItem';
 import { useFormatters } from '@hooks/useFormatters';
 import type { Job } from '@typings/api';
 import { getMinutesBetween } from '@utils/dates';
-import { getStreetLine, joinDetails } from '@utils/format';
+import { getDistinctYardName, getStreetLine, joinDetails } from '@utils/format';
 
 type StopRowProps = { job: Job; isCurrent: boolean; onOpenJob: (jobId: string) => void };
 
@@ -21,7 +21,7 @@ export function StopRow({ job, isCurrent, onOpenJob }: StopRowProps): JSX.Elemen
       subtitle={
         job.status === 'skipped' && job.skipReason
           ? job.skipReason
-          : joinDetails(job.yard.name, minutes !== null && formatMinutes(minutes))
+          : joinDetails(getDistinctYardName(job.yard), minutes !== null && formatMinutes(minutes))
       }
       leading={
         <StopNumber
