@@ -57,8 +57,6 @@ class Invite(Base):
     accepted_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
-    organization: Mapped[Organization] = relationship(lazy="raise")
-
 
 class Device(Base):
     """One signed-in phone."""
@@ -72,8 +70,6 @@ class Device(Base):
     expires_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
-    user: Mapped[User] = relationship(lazy="raise")
-
 
 class PasswordReset(Base):
     __tablename__ = "password_resets"
@@ -82,5 +78,3 @@ class PasswordReset(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     token_hash: Mapped[str] = mapped_column(unique=True)
     expires_at: Mapped[datetime]
-
-    user: Mapped[User] = relationship(lazy="raise")
