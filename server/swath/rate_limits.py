@@ -10,9 +10,8 @@ from datetime import timedelta
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import delete, update
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from swath.auth.tokens import hash_token
 from swath.database import AppDatabase, Database
@@ -34,6 +33,7 @@ class RateLimit:
 
 
 # An office, or a mobile carrier's gateway, puts many users on one network.
+LOGIN_PER_NETWORK = RateLimit("login_per_network", 1000)
 SIGN_UP_PER_NETWORK = RateLimit("sign_up_per_network", 100)
 PASSWORD_RESET_PER_NETWORK = RateLimit("password_reset_per_network", 30)
 PASSWORD_CHANGE_PER_DEVICE = RateLimit("password_change_per_device", 10)
@@ -43,17 +43,22 @@ INVITE_PER_NETWORK = RateLimit("invite_per_network", 300)
 LINK_USE_PER_NETWORK = RateLimit("link_use_per_network", 300)
 
 
+def build_rate_limit_error(limit: RateLimit, retry_delay: timedelta) -> ApiError:
+    headers = {"Retry-After": str(math.ceil(retry_delay.total_seconds()))}
+    return ApiError(429, "rate_limited", f"The limit {limit.name} is exceeded.", headers=headers)
+
+
 @dataclass(frozen=True)
 class RateLimiter:
+    """Commits on its own connection, since a refused request rolls back.
+
+    Use it only while the request's session holds no connection, or a burst can exhaust the pool.
+    """
+
     database: Database
     multiplier: int
 
-    async def count_hit(self, limit: RateLimit, subject: object) -> timedelta | None:
-        """Count one request of `subject`. Past `limit`, return the time until the window ends.
-
-        The count commits on its own connection, since a refused request rolls back. Call this before
-        the request's session takes a connection, or a burst of requests can exhaust the pool.
-        """
+    async def count_hit(self, limit: RateLimit, subject: object) -> RateLimitCounter:
         now = get_current_time()
         delete_expired_counters = delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now)
         upsert_counter = (
@@ -62,31 +67,35 @@ class RateLimiter:
             .on_conflict_do_update(
                 index_elements=[RateLimitCounter.key], set_={"hit_count": RateLimitCounter.hit_count + 1}
             )
-            .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+            .returning(RateLimitCounter)
         )
-        async with self.database.autocommit_engine.connect() as connection:
-            await connection.execute(delete_expired_counters)
-            hit_count, expires_at = (await connection.execute(upsert_counter)).one()
-        return expires_at - now if hit_count > limit.max_hit_count * self.multiplier else None
+        async with self.database.create_autocommit_session() as session:
+            await session.execute(delete_expired_counters)
+            return (await session.scalars(upsert_counter)).one()
 
     async def enforce_limit(self, limit: RateLimit, subject: object) -> None:
-        """Count one request of `subject`, and raise 429 once it passes `limit`."""
-        retry_delay = await self.count_hit(limit, subject)
-        if retry_delay is not None:
-            headers = {"Retry-After": str(math.ceil(retry_delay.total_seconds()))}
-            raise ApiError(429, "rate_limited", f"The limit {limit.name} is exceeded.", headers=headers)
+        """Count one hit of `subject`, and raise 429 if it passes `limit`."""
+        counter = await self.count_hit(limit, subject)
+        if counter.hit_count > limit.max_hit_count * self.multiplier:
+            raise build_rate_limit_error(limit, counter.expires_at - get_current_time())
 
+    async def get_retry_delay(self, limit: RateLimit, subject: object) -> timedelta | None:
+        """Return the time until `subject` may have another hit, or None if it may now."""
+        async with self.database.create_autocommit_session() as session:
+            counter = await session.get(RateLimitCounter, limit.get_key(subject))
+        if counter is None or counter.hit_count < limit.max_hit_count * self.multiplier:
+            return None
+        retry_delay = counter.expires_at - get_current_time()
+        return retry_delay if retry_delay > timedelta(0) else None
 
-async def clear_hits(session: AsyncSession, limit: RateLimit, subject: object) -> None:
-    await session.execute(delete(RateLimitCounter).where(RateLimitCounter.key == limit.get_key(subject)))
+    async def check_limit(self, limit: RateLimit, subject: object) -> None:
+        """Raise 429 if `subject` has no hit left, without counting one."""
+        if retry_delay := await self.get_retry_delay(limit, subject):
+            raise build_rate_limit_error(limit, retry_delay)
 
-
-async def refund_hit(session: AsyncSession, limit: RateLimit, subject: object) -> None:
-    await session.execute(
-        update(RateLimitCounter)
-        .where(RateLimitCounter.key == limit.get_key(subject))
-        .values(hit_count=RateLimitCounter.hit_count - 1)
-    )
+    async def clear_hits(self, limit: RateLimit, subject: object) -> None:
+        async with self.database.create_autocommit_session() as session:
+            await session.execute(delete(RateLimitCounter).filter_by(key=limit.get_key(subject)))
 
 
 async def get_rate_limiter(database: AppDatabase, settings: AppSettings) -> RateLimiter:

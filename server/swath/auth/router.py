@@ -3,8 +3,9 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from swath import rate_limits
-from swath.auth import invites, login_limits, password_changes, schemas, service
+from swath.auth import invites, password_changes, schemas, service
 from swath.auth.dependencies import AdminUser, CurrentUser
+from swath.auth.login_limits import LoginAttempt
 from swath.database import DatabaseSession
 from swath.rate_limits import AppRateLimiter, ClientNetwork
 from swath.settings import AppSettings
@@ -33,9 +34,11 @@ async def log_in(
     limiter: AppRateLimiter,
     network: ClientNetwork,
 ) -> schemas.AuthSession:
-    await login_limits.count_attempt(limiter, network=network, email=body.email)
-    user = await service.authenticate_user(session, settings=settings, body=body)
-    await login_limits.record_success(session, network=network, email=body.email)
+    attempt = LoginAttempt(limiter, network, body.email)
+    # This check is first, so that refused guesses at one account use up nothing that an office shares.
+    await attempt.check_limits()
+    await limiter.enforce_limit(rate_limits.LOGIN_PER_NETWORK, network)
+    user = await service.authenticate_user(session, settings=settings, body=body, attempt=attempt)
     return await service.sign_in_device(session, settings=settings, user=user)
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from swath.auth import schemas
 from swath.auth.dependencies import Caller, require_active_status
+from swath.auth.login_limits import LoginAttempt
 from swath.auth.passwords import hash_password, verify_password
 from swath.auth.tokens import create_access_token, generate_token, hash_token
 from swath.errors import ApiError
@@ -74,15 +75,28 @@ async def lock_unchanged_password(session: AsyncSession, user: User) -> bool:
     return await session.scalar(statement.with_for_update(read=True)) is not None
 
 
-async def authenticate_user(session: AsyncSession, *, settings: Settings, body: schemas.LoginRequest) -> User:
+async def find_user_by_credentials(
+    session: AsyncSession, *, settings: Settings, body: schemas.LoginRequest
+) -> User | None:
     user = await session.scalar(select(User).where(User.email == body.email))
     # Ending the transaction returns its connection to the pool while bcrypt runs.
     await session.commit()
     if user is None:
         # Takes as long as a comparison, so the response time does not reveal which addresses exist.
         await hash_password(body.password, rounds=settings.bcrypt_rounds)
-    is_verified = user is not None and await verify_password(body.password, user.password_hash)
-    if user is None or not is_verified or not await lock_unchanged_password(session, user):
+        return None
+    return user if await verify_password(body.password, user.password_hash) else None
+
+
+async def authenticate_user(
+    session: AsyncSession, *, settings: Settings, body: schemas.LoginRequest, attempt: LoginAttempt
+) -> User:
+    user = await find_user_by_credentials(session, settings=settings, body=body)
+    if user is None:
+        await attempt.record_failure()
+    else:
+        await attempt.record_success()
+    if user is None or not await lock_unchanged_password(session, user):
         raise ApiError(401, "invalid_credentials", "The e-mail address or the password is incorrect.")
     require_active_status(user.status)
     return user

@@ -1,6 +1,7 @@
 from dataclasses import replace
 from datetime import UTC, datetime
 
+import bcrypt
 import pytest
 import time_machine
 from sqlalchemy import delete
@@ -16,7 +17,7 @@ from tests.accounts.requests import (
     reset_password,
     sign_up,
 )
-from tests.support import generate_email, get_error
+from tests.support import generate_email, get_error, run_concurrently
 
 IP_ADDRESS = "192.0.2.1"
 LOGIN_LIMIT = login_limits.FAILURES_PER_NETWORK_AND_EMAIL
@@ -73,7 +74,33 @@ def test_a_successful_login_clears_the_count(create_limited_client, mower):
     client = create_limited_client()
     fail_logins(client, mower, LOGIN_LIMIT.max_hit_count - 1)
     log_in(client, mower.email)
+    fail_logins(client, mower, 1)
     assert log_in(client, mower.email).status_code == 200
+
+
+def test_parallel_correct_logins_all_succeed(create_limited_client, preset_hits, mower):
+    client = create_limited_client()
+    preset_hits(LOGIN_LIMIT, (IP_ADDRESS, mower.email), remaining_count=1)
+    responses = run_concurrently(*[lambda: log_in(client, mower.email)] * 6)
+    assert {response.status_code for response in responses} == {200}
+
+
+def test_parallel_guesses_stop_at_the_limit(create_limited_client, preset_hits, mower):
+    client = create_limited_client()
+    preset_hits(LOGIN_LIMIT, (IP_ADDRESS, mower.email), remaining_count=2)
+    responses = run_concurrently(*[lambda: log_in(client, mower.email, "incorrect")] * 4)
+    assert sorted(response.status_code for response in responses) == [401, 401, 429, 429]
+
+
+def test_a_correct_guess_that_ends_after_the_limit_is_refused(
+    create_limited_client, preset_hits, mower, monkeypatch
+):
+    def accept_password_after_other_guesses(*_arguments):
+        preset_hits(LOGIN_LIMIT, (IP_ADDRESS, mower.email))
+        return True
+
+    monkeypatch.setattr(bcrypt, "checkpw", accept_password_after_other_guesses)
+    assert log_in(create_limited_client(), mower.email).status_code == 429
 
 
 def test_failed_logins_of_a_network_are_limited(create_limited_client, preset_hits):
@@ -112,7 +139,7 @@ def test_guessing_from_many_networks_does_not_lock_out_the_user(create_limited_c
 
 
 NETWORK_LIMIT_CASES = {
-    "login": (login_limits.LOGINS_PER_NETWORK, lambda admin: log_in(admin, admin.email)),
+    "login": (rate_limits.LOGIN_PER_NETWORK, lambda admin: log_in(admin, admin.email)),
     "sign-up": (rate_limits.SIGN_UP_PER_NETWORK, sign_up),
     "reset request": (
         rate_limits.PASSWORD_RESET_PER_NETWORK,

@@ -26,9 +26,8 @@ from tests.support import get_error
 def test_start_stores_the_time_and_position(mower, job):
     started_job = start_job(mower, job)
 
-    assert started_job["status"] == "in_progress"
-    assert started_job["startedAt"] == "2024-06-04T14:00:00Z"
-    assert (started_job["startLat"], started_job["startLng"]) == (YARD_LAT, YARD_LNG)
+    stored_values = [started_job[name] for name in ("status", "startedAt", "startLat", "startLng")]
+    assert stored_values == ["in_progress", "2024-06-04T14:00:00Z", YARD_LAT, YARD_LNG]
 
 
 def test_start_needs_a_before_photo(mower, job):
