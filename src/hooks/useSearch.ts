@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { createSearchPredicate, normalizeSearchText } from '@utils/search';
 
@@ -8,13 +8,12 @@ export function useSearch<Item>(
   getText: (item: Item) => string,
   query: string,
 ): Item[] {
-  const deferredQuery = useDeferredValue(query);
   const index = useMemo(
     () => items.map(item => ({ item, text: normalizeSearchText(getText(item)) })),
     [items, getText],
   );
   return useMemo(() => {
-    const isMatch = createSearchPredicate(deferredQuery);
+    const isMatch = createSearchPredicate(query);
     return index.filter(entry => isMatch(entry.text)).map(entry => entry.item);
-  }, [index, deferredQuery]);
+  }, [index, query]);
 }

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { JSX } from 'react';
+import { startTransition, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
@@ -11,30 +11,38 @@ import { COMPACT_FONT_SCALE } from '@theme/typography';
 import { FieldBox } from './FieldFrame';
 import { inputStyles } from './inputStyles';
 
-type SearchInputProps = { label: string; value: string; onChangeText: (text: string) => void };
+type SearchInputProps = { label: string; onQueryChange: (query: string) => void };
 
-export function SearchInput({ label, value, onChangeText }: SearchInputProps): JSX.Element {
+/** Holds the typed text itself, so that a keystroke is painted before the results render. */
+export function SearchInput({ label, onQueryChange }: SearchInputProps): JSX.Element {
   const { t } = useTranslation();
+  const [text, setText] = useState('');
+
+  function changeText(newText: string): void {
+    setText(newText);
+    startTransition(() => onQueryChange(newText));
+  }
+
   return (
     <FieldBox icon={Search}>
       <TextInput
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={inputStyles.input}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           variant="plain"
           icon={X}
           label={t('common.clearSearch')}
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </FieldBox>

@@ -66,7 +66,7 @@ export function OptionSheet<Value extends string | number | null>({
     <ModalSheet
       {...sheet}
       isScrollable={false}
-      toolbar={<SearchInput label={t('common.search')} value={query} onChangeText={setQuery} />}
+      toolbar={<SearchInput label={t('common.search')} onQueryChange={setQuery} />}
     >
       <CardList
         items={matches}

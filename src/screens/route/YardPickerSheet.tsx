@@ -122,9 +122,7 @@ export function YardPickerSheet({
       isScrollable={false}
       hasUnsavedChanges={selectedIds.length > 0}
       onClose={onClose}
-      toolbar={
-        <SearchInput label={t('route.picker.search')} value={query} onChangeText={setQuery} />
-      }
+      toolbar={<SearchInput label={t('route.picker.search')} onQueryChange={setQuery} />}
       footer={
         <Button
           label={

@@ -8,6 +8,7 @@ import { Button } from '@components/buttons/Button';
 import { Chip } from '@components/buttons/Chip';
 import { SectionHeading } from '@components/common/SectionHeading';
 import { EmptyState } from '@components/feedback/EmptyState';
+import { SearchInput } from '@components/inputs/SearchInput';
 import { Column, Row } from '@components/layout/Stack';
 import { CardList } from '@components/lists/CardList';
 import { useFormatters } from '@hooks/useFormatters';
@@ -16,7 +17,6 @@ import type { Yard } from '@typings/api';
 import { needsPinCheck } from '@utils/yardPin';
 
 import { YardRow } from './YardRow';
-import { YardSearchInput } from './YardSearchInput';
 
 type YardListProps = { yards: Yard[]; onRefresh: () => unknown };
 
@@ -50,7 +50,7 @@ export function YardList({ yards, onRefresh }: YardListProps): JSX.Element {
 
   const header = (
     <Column gap="sm">
-      <YardSearchInput onQueryChange={setQuery} />
+      <SearchInput label={t('yards.search')} onQueryChange={setQuery} />
       {filters.length > 1 && (
         <Row gap="sm" isWrapping>
           {filters.map(name => (
