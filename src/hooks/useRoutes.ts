@@ -1,7 +1,4 @@
-import { useMemo } from 'react';
-
-import { isRangeLoaded, listRoutes } from '@services/sync/rules/views';
-import { selectDisplayedData } from '@store/selectors';
+import { selectRoutes } from '@store/selectors';
 import type { Route } from '@typings/api';
 
 import { useCachedData } from './useCachedData';
@@ -10,10 +7,6 @@ import { useAppSelector, useSyncEngine } from './useRuntime';
 
 /** `data` is undefined until every date from `from` to `to`, inclusive, has been loaded. */
 export function useRoutes(from: string, to: string): CachedData<Route[]> {
-  const data = useAppSelector(selectDisplayedData);
-  const routes = useMemo(
-    () => (isRangeLoaded(data, { from, to }) ? listRoutes(data, { from, to }) : undefined),
-    [data, from, to],
-  );
+  const routes = useAppSelector(state => selectRoutes(state, from, to));
   return useCachedData(useSyncEngine().queries.getRoutesQuery({ from, to }), routes);
 }

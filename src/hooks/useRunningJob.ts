@@ -1,5 +1,4 @@
-import { findRunningJob } from '@services/sync/rules/views';
-import { selectDisplayedData } from '@store/selectors';
+import { selectRunningJob } from '@store/selectors';
 import type { Job } from '@typings/api';
 
 import { useAppSelector } from './useRuntime';
@@ -8,5 +7,5 @@ import { useSession } from './useSession';
 /** The user's job in progress, whatever its date. */
 export function useRunningJob(): Job | undefined {
   const { user } = useSession();
-  return useAppSelector(state => findRunningJob(selectDisplayedData(state), user.id));
+  return useAppSelector(state => selectRunningJob(state, user.id));
 }

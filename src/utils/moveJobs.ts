@@ -34,6 +34,16 @@ export function planJobMove(input: {
   const destinations = new Map<string, RouteDelta>();
   const movedJobs: Job[] = [];
   const blockedJobs: JobMove['blockedJobs'] = [];
+  // Without a chosen mower, any mower's visit on the target date makes a moved job redundant.
+  const visitKeys = new Set(
+    routes
+      .filter(route => (target.mowerId ?? route.mowerId) === route.mowerId)
+      .flatMap(route =>
+        route.jobs
+          .filter(job => job.status !== 'skipped')
+          .map(job => `${route.date}/${job.yardId}`),
+      ),
+  );
 
   for (const job of jobs) {
     const mowerId = target.mowerId ?? job.mowerId;
@@ -43,12 +53,7 @@ export function planJobMove(input: {
     }
     const destination = getDelta(destinations, routes, mowerId, date);
     const destinationYardIds = [...destination.savedYardIds, ...destination.yardIds];
-    // Without a chosen mower, any mower's visit on the target date makes this one redundant.
-    const isVisited = routes
-      .filter(route => route.date === date && (target.mowerId ?? route.mowerId) === route.mowerId)
-      .some(route =>
-        route.jobs.some(other => other.yardId === job.yardId && other.status !== 'skipped'),
-      );
+    const isVisited = visitKeys.has(`${date}/${job.yardId}`);
     const isMerged = isVisited || destination.yardIds.includes(job.yardId);
 
     if (!isMerged && !activeMowerIds.includes(mowerId)) {

@@ -1,5 +1,6 @@
 import type { Issue, Job } from '@typings/api';
 
+import { compareDates, compareNames } from './compare';
 import type { IsoDate } from './dates';
 import { isJobOpen } from './routeProgress';
 
@@ -26,8 +27,8 @@ export function hasReviewReason(job: Job, reason: ReviewReason, today: IsoDate):
 export function sortReviewJobs(jobs: readonly Job[], today: IsoDate): Job[] {
   const newestFirst = [...jobs].sort(
     (a, b) =>
-      b.date.localeCompare(a.date) ||
-      a.mowerName.localeCompare(b.mowerName) ||
+      compareDates(b.date, a.date) ||
+      compareNames(a.mowerName, b.mowerName) ||
       a.sequence - b.sequence,
   );
   const jobsByReason = REVIEW_REASONS.flatMap(reason =>

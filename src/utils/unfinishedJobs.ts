@@ -1,5 +1,7 @@
 import type { Job, Route } from '@typings/api';
 
+import { compareDates } from './compare';
+
 /**
  * Returns the jobs that keep a yard from being archived, earliest first. `routes` include queued
  * writes, so they overrule `serverJobs`, which cover every date.
@@ -11,5 +13,5 @@ export function listUnfinishedJobs(yardId: string, routes: Route[], serverJobs: 
     ...serverJobs.filter(job => !routeIds.has(job.routeId)),
   ]
     .filter(job => job.yardId === yardId && ['scheduled', 'in_progress'].includes(job.status))
-    .sort((first, second) => first.date.localeCompare(second.date));
+    .sort((first, second) => compareDates(first.date, second.date));
 }

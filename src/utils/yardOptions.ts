@@ -1,4 +1,5 @@
 import type { Job, Route, Yard } from '@typings/api';
+import { compareDates } from '@utils/compare';
 import { getWeekStart } from '@utils/dates';
 import { getNextDueDate } from '@utils/schedules';
 import { getUsualSequence } from '@utils/weekPlan';
@@ -52,7 +53,6 @@ export function getYardOptions(input: {
   };
   const getMowerRank = ({ yard }: YardOption): number =>
     yard.schedule?.mowerId === mowerId ? 0 : 1;
-  const getDateRank = (option: YardOption): number => Number(option.date?.replace(/-/g, '') ?? 0);
 
   return yards
     .filter(yard => !yard.archived && !excludedYardIds.has(yard.id))
@@ -61,7 +61,7 @@ export function getYardOptions(input: {
       (a, b) =>
         AVAILABILITIES.indexOf(a.availability) - AVAILABILITIES.indexOf(b.availability) ||
         getMowerRank(a) - getMowerRank(b) ||
-        getDateRank(a) - getDateRank(b) ||
+        compareDates(a.date ?? '', b.date ?? '') ||
         getUsualSequence(a.yard) - getUsualSequence(b.yard),
     );
 }

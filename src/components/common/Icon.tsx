@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { View } from 'react-native';
 
 import { colors, type ColorName } from '@theme/colors';
@@ -9,7 +9,7 @@ export type IconComponent = LucideIcon;
 type IconProps = { icon: IconComponent; size?: number; color?: ColorName; isBold?: boolean };
 
 /** Decorative: the control or text next to the icon carries the accessible name. */
-export function Icon({
+export const Icon = memo(function IconView({
   icon: Glyph,
   size = 20,
   color = 'primary',
@@ -20,4 +20,4 @@ export function Icon({
       <Glyph size={size} color={colors[color]} strokeWidth={isBold ? 2.6 : 2} />
     </View>
   );
-}
+});

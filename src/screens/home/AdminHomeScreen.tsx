@@ -6,7 +6,7 @@ import { Screen } from '@components/layout/Screen';
 import { MoveJobsSheet } from '@components/planning/MoveJobsSheet';
 import { SyncBanner } from '@components/sync/SyncBanner';
 import { useRoutes } from '@hooks/useRoutes';
-import { useSyncStatus } from '@hooks/useSyncStatus';
+import { useSyncEngine } from '@hooks/useRuntime';
 import { useToday } from '@hooks/useToday';
 import type { AdminTabParamList } from '@navigation/types';
 import { shiftDate, type IsoDate } from '@utils/dates';
@@ -26,7 +26,7 @@ export function AdminHomeScreen({ navigation, route }: AdminHomeScreenProps): JS
   const today = useToday();
   const date = route.params?.date ?? today;
   const routesQuery = useRoutes(date, date);
-  const { syncNow } = useSyncStatus();
+  const { syncNow } = useSyncEngine();
   const jobs = routesQuery.data?.flatMap(dayRoute => dayRoute.jobs);
   const setupSteps = useSetupSteps(Boolean(jobs?.length));
   const [openSheet, setOpenSheet] = useState<'newRoute' | 'moveDay' | null>(null);

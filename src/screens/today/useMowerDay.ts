@@ -41,9 +41,7 @@ export function useMowerDay(): MowerDay {
     isToday,
     jobs,
     currentJob: isToday ? (runningJob ?? findNextJob(jobs)) : undefined,
-    upcomingRoutes: routes
-      .filter(route => route.date > today && route.date !== date)
-      .sort((first, second) => first.date.localeCompare(second.date)),
+    upcomingRoutes: routes.filter(route => route.date > today && route.date !== date),
     selectDate,
   };
 }
