@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 
 import { getDateInZone, getDateTimeFormat, MINUTE_MS, shiftDate } from './dates';
@@ -42,9 +43,11 @@ export type Formatters = {
 
 type FormatterOptions = { language: string; timeZone: string; t: TFunction };
 
+// Every list row creates its own formatters, and an `Intl` constructor is slow on Hermes.
+const getCountFormat = lruMemoize((locale: string) => new Intl.NumberFormat(locale));
+
 export function createFormatters({ language, timeZone, t }: FormatterOptions): Formatters {
   const locale = `${language}-US`;
-  const countFormat = new Intl.NumberFormat(locale);
 
   const formatDate: Formatters['formatDate'] = (date, style = 'medium') =>
     getDateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }).format(new Date(date));
@@ -85,7 +88,7 @@ export function createFormatters({ language, timeZone, t }: FormatterOptions): F
       return rounded < 1000 ? `${rounded} m` : `${(rounded / 1000).toFixed(1)} km`;
     },
     formatMiles: distanceM => `${(distanceM / METRES_PER_MILE).toFixed(1)} mi`,
-    formatCount: count => countFormat.format(count),
+    formatCount: count => getCountFormat(locale).format(count),
   };
 }
 

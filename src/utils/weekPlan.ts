@@ -1,4 +1,5 @@
 import type { DateRange, Route, Yard } from '@typings/api';
+import { compareDates } from '@utils/compare';
 import { DAYS_PER_WEEK, getWeekStart, shiftDate, type IsoDate } from '@utils/dates';
 import type { RouteChange } from '@utils/moveJobs';
 import { findRoute, getYardIds, MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
@@ -85,7 +86,7 @@ export function planWeek(input: {
     }
   }
 
-  const routes = [...routesByKey.values()].sort((a, b) => a.date.localeCompare(b.date));
+  const routes = [...routesByKey.values()].sort((a, b) => compareDates(a.date, b.date));
   return { routes, omittedYards, alreadyPlannedCount };
 }
 

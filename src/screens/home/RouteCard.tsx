@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@components/common/AppText';
@@ -23,7 +23,10 @@ import { countJobs, findNextJob } from '@utils/routeProgress';
 
 type RouteCardProps = { route: Route; member: TeamMember | undefined };
 
-export function RouteCard({ route, member }: RouteCardProps): JSX.Element {
+export const RouteCard = memo(function RouteCardView({
+  route,
+  member,
+}: RouteCardProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMinutes, formatTimeAgo } = useFormatters();
@@ -112,4 +115,4 @@ export function RouteCard({ route, member }: RouteCardProps): JSX.Element {
       </Row>
     </Card>
   );
-}
+});
