@@ -5,12 +5,15 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@components/buttons/Button';
 import { CardList } from '@components/lists/CardList';
 import { ListGroup } from '@components/lists/ListGroup';
 import { ListItem } from '@components/lists/ListItem';
 import { ModalSheet } from '@components/overlays/ModalSheet';
-import type { Yard } from '@typings/api';
-import { getStreetLine } from '@utils/format';
+import { ReassignYardsSheet } from '@components/planning/ReassignYardsSheet';
+import { useTeam } from '@hooks/useTeam';
+import type { TeamMember, Yard } from '@typings/api';
+import { getFirstName, getStreetLine } from '@utils/format';
 import { MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
 import type { OmissionReason, WeekPlan } from '@utils/weekPlan';
 
@@ -22,6 +25,8 @@ export function OmittedYards({ omittedYards }: Pick<WeekPlan, 'omittedYards'>): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openReason, setOpenReason] = useState<OmissionReason | null>(null);
+  const [reassignedMember, setReassignedMember] = useState<TeamMember | null>(null);
+  const { data: team = [] } = useTeam();
   if (omittedYards.length === 0) {
     return null;
   }
@@ -31,6 +36,9 @@ export function OmittedYards({ omittedYards }: Pick<WeekPlan, 'omittedYards'>): 
     omittedYards.filter(entry => entry.reason === reason).map(({ yard }) => yard);
   const getTitle = (reason: OmissionReason): string =>
     t(`plan.week.omitted.${reason}.title`, { count: getYards(reason).length });
+  const inactiveMembers = team.filter(({ id }) =>
+    getYards('inactive_mower').some(yard => yard.schedule?.mowerId === id),
+  );
 
   function listNames(yards: Yard[]): string {
     const names = yards
@@ -66,6 +74,19 @@ export function OmittedYards({ omittedYards }: Pick<WeekPlan, 'omittedYards'>): 
           <CardList
             items={getYards(openReason)}
             getKey={yard => yard.id}
+            header={
+              openReason === 'inactive_mower' &&
+              inactiveMembers.map(member => (
+                <Button
+                  key={member.id}
+                  label={t('plan.reassign.action', { name: getFirstName(member.displayName) })}
+                  onPress={() => {
+                    setOpenReason(null);
+                    setReassignedMember(member);
+                  }}
+                />
+              ))
+            }
             renderItem={yard => (
               <ListItem
                 title={yard.name}
@@ -78,6 +99,9 @@ export function OmittedYards({ omittedYards }: Pick<WeekPlan, 'omittedYards'>): 
             )}
           />
         </ModalSheet>
+      )}
+      {reassignedMember && (
+        <ReassignYardsSheet member={reassignedMember} onClose={() => setReassignedMember(null)} />
       )}
     </>
   );

@@ -15,12 +15,13 @@ import { updateMember } from '@services/team.service';
 import type { TeamMember } from '@typings/api';
 
 import { ACTION_STYLES } from './memberActions';
-import type { OpenTeamDialog } from './teamDialog';
+import type { OpenTeamDialog, TeamDialog } from './teamDialog';
+import { useHasRegularYards } from './useHasRegularYards';
 import { useScheduledJobs } from './useScheduledJobs';
 
 type DeactivateModalProps = { member: TeamMember; onOpen: OpenTeamDialog };
 
-/** Continues to the move sheet when the member still has scheduled jobs. */
+/** Continues to the member's scheduled jobs, or else their regular yards, if they have any. */
 export function DeactivateModal({ member, onOpen }: DeactivateModalProps): JSX.Element {
   const { t } = useTranslation();
   const api = useApi();
@@ -29,13 +30,22 @@ export function DeactivateModal({ member, onOpen }: DeactivateModalProps): JSX.E
   const now = useNow();
   const { refetch } = useTeam();
   const scheduledJobs = useScheduledJobs(member.id);
+  const hasRegularYards = useHasRegularYards(member.id);
   const { displayName: name, lastSyncedAt } = member;
+
+  function getNextDialog(): TeamDialog | null {
+    const deactivatedMember: TeamMember = { ...member, status: 'deactivated' };
+    if (scheduledJobs.data?.length !== 0) {
+      return { kind: 'moveJobs', member: deactivatedMember };
+    }
+    return hasRegularYards ? { kind: 'reassignYards', member: deactivatedMember } : null;
+  }
 
   const request = useAsyncAction(
     async () => {
       await updateMember(api, member.id, { status: 'deactivated' });
       await refetch();
-      onOpen(scheduledJobs.data?.length === 0 ? null : { kind: 'moveJobs', member });
+      onOpen(getNextDialog());
       showSnackbar({ text: t('team.actions.deactivate.done', { name }) });
     },
     { isErrorInline: true },

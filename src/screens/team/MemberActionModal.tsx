@@ -16,7 +16,7 @@ import { ACTION_STYLES } from './memberActions';
 import type { MemberAction, OpenTeamDialog } from './teamDialog';
 
 type MemberActionModalProps = {
-  action: Exclude<MemberAction, 'deactivate' | 'moveJobs'>;
+  action: Exclude<MemberAction, 'deactivate' | 'moveJobs' | 'reassignYards'>;
   member: TeamMember;
   onOpen: OpenTeamDialog;
 };

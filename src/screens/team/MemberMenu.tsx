@@ -7,22 +7,26 @@ import type { TeamMember } from '@typings/api';
 
 import { ACTION_STYLES, listMemberActions } from './memberActions';
 import type { OpenTeamDialog } from './teamDialog';
+import { useHasRegularYards } from './useHasRegularYards';
 
 type MemberMenuProps = { member: TeamMember; onOpen: OpenTeamDialog };
 
 export function MemberMenu({ member, onOpen }: MemberMenuProps): JSX.Element {
   const { t } = useTranslation();
   const { user } = useSession();
+  const hasRegularYards = useHasRegularYards(member.id);
   return (
     <MenuSheet
       title={member.displayName}
       subtitle={member.status === 'invited' ? t('team.menu.notJoined') : member.email}
-      actions={listMemberActions(member, user.id).map(action => ({
-        ...ACTION_STYLES[action],
-        title: t(`team.actions.${action}.label`),
-        subtitle: t(`team.actions.${action}.hint`),
-        onPress: () => onOpen({ kind: action, member }),
-      }))}
+      actions={listMemberActions(member, { currentUserId: user.id, hasRegularYards }).map(
+        action => ({
+          ...ACTION_STYLES[action],
+          title: t(`team.actions.${action}.label`),
+          subtitle: t(`team.actions.${action}.hint`),
+          onPress: () => onOpen({ kind: action, member }),
+        }),
+      )}
       onClose={() => onOpen(null)}
     />
   );

@@ -10,18 +10,29 @@ import { MoveJobsSheet } from '@components/planning/MoveJobsSheet';
 import type { TeamMember } from '@typings/api';
 import { getFirstName } from '@utils/format';
 
+import type { OpenTeamDialog } from './teamDialog';
+import { useHasRegularYards } from './useHasRegularYards';
 import { useScheduledJobs } from './useScheduledJobs';
 
-type MoveMemberJobsProps = { member: TeamMember; onClose: () => void };
+type MoveMemberJobsProps = { member: TeamMember; onOpen: OpenTeamDialog };
 
-export function MoveMemberJobs({ member, onClose }: MoveMemberJobsProps): JSX.Element {
+/** Continues to the schedules of a deactivated member, which Plan week would otherwise omit. */
+export function MoveMemberJobs({ member, onOpen }: MoveMemberJobsProps): JSX.Element {
   const { t } = useTranslation();
   const jobs = useScheduledJobs(member.id);
   const title = t('team.move.title', { name: getFirstName(member.displayName) });
+  const shouldReassign = useHasRegularYards(member.id) && member.status === 'deactivated';
+  const onClose = (): void => onOpen(null);
 
   if (jobs.data?.length) {
     return (
-      <MoveJobsSheet title={title} jobs={jobs.data} excludedMowerId={member.id} onClose={onClose} />
+      <MoveJobsSheet
+        title={title}
+        jobs={jobs.data}
+        excludedMowerId={member.id}
+        onClose={onClose}
+        onMoved={() => shouldReassign && onOpen({ kind: 'reassignYards', member })}
+      />
     );
   }
   return (

@@ -1,5 +1,7 @@
 import type { JSX } from 'react';
 
+import { ReassignYardsSheet } from '@components/planning/ReassignYardsSheet';
+
 import { DeactivateModal } from './DeactivateModal';
 import { InviteSentSheet } from './InviteSentSheet';
 import { InviteSheet } from './InviteSheet';
@@ -24,7 +26,9 @@ export function TeamDialogs({ dialog, onOpen }: TeamDialogsProps): JSX.Element {
     case 'deactivate':
       return <DeactivateModal member={dialog.member} onOpen={onOpen} />;
     case 'moveJobs':
-      return <MoveMemberJobs member={dialog.member} onClose={close} />;
+      return <MoveMemberJobs member={dialog.member} onOpen={onOpen} />;
+    case 'reassignYards':
+      return <ReassignYardsSheet member={dialog.member} onClose={close} />;
     default:
       return <MemberActionModal action={dialog.kind} member={dialog.member} onOpen={onOpen} />;
   }

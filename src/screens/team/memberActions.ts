@@ -1,5 +1,6 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import MailX from 'lucide-react-native/icons/mail-x';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -19,17 +20,24 @@ export const ACTION_STYLES: Record<MemberAction, { icon: IconComponent; tone?: '
   reactivate: { icon: UserRoundCheck },
   deactivate: { icon: UserRoundX, tone: 'danger' },
   moveJobs: { icon: ArrowRightLeft },
+  reassignYards: { icon: Repeat },
 };
 
-export function listMemberActions(member: TeamMember, currentUserId: string): MemberAction[] {
+export function listMemberActions(
+  member: TeamMember,
+  { currentUserId, hasRegularYards }: { currentUserId: string; hasRegularYards: boolean },
+): MemberAction[] {
   if (member.status === 'invited') {
     return ['resend', 'revoke'];
   }
+  const workActions: MemberAction[] = hasRegularYards
+    ? ['moveJobs', 'reassignYards']
+    : ['moveJobs'];
   if (member.status === 'deactivated') {
-    return ['reactivate', 'moveJobs'];
+    return ['reactivate', ...workActions];
   }
   const roleAction = member.role === 'admin' ? 'demote' : 'promote';
-  return member.id === currentUserId ? [roleAction] : [roleAction, 'moveJobs', 'deactivate'];
+  return member.id === currentUserId ? [roleAction] : [roleAction, ...workActions, 'deactivate'];
 }
 
 /** The last active admin can be neither demoted nor deactivated, so has no actions. */

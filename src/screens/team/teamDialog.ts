@@ -2,7 +2,14 @@ import type { Invite } from '@services/team.service';
 import type { TeamMember } from '@typings/api';
 
 export type MemberAction =
-  'resend' | 'revoke' | 'promote' | 'demote' | 'reactivate' | 'deactivate' | 'moveJobs';
+  | 'resend'
+  | 'revoke'
+  | 'promote'
+  | 'demote'
+  | 'reactivate'
+  | 'deactivate'
+  | 'moveJobs'
+  | 'reassignYards';
 
 /** The one sheet or dialog that is open over Team. */
 export type TeamDialog =
