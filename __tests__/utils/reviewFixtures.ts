@@ -22,6 +22,7 @@ export const buildCompletedJob = (overrides = {}) => ({
   skippedAt: null,
   verifiedAt: null,
   flagged: false,
+  flagReasons: [],
   isRemoved: false,
   yard: YARD,
   issues: [],

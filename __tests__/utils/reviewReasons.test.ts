@@ -30,6 +30,15 @@ it('orders jobs with one reason newest first', () => {
   expect(ids).toEqual(['newer', 'older']);
 });
 
+it('lists a job that only lacks a pin last', () => {
+  const ids = listReviewIds(
+    { id: 'pin', flagged: true, flagReasons: ['pin_unconfirmed'] },
+    { id: 'overdue', status: 'scheduled', date: YESTERDAY },
+  );
+
+  expect(ids).toEqual(['overdue', 'pin']);
+});
+
 it('lists a job with two reasons once', () => {
   expect(listReviewIds({ flagged: true, issues: [{ status: 'open' }] })).toEqual(['job']);
 });

@@ -23,7 +23,19 @@ export function hasReviewReason(job: Job, reason: ReviewReason, today: IsoDate):
   }
 }
 
-/** Returns the jobs that need review, by their most urgent reason and then newest first. */
+/** True for a completed, unverified job that would pass if its yard's pin had been confirmed. */
+export function isFlaggedOnlyForPin(job: Job): boolean {
+  return (
+    job.status === 'completed' &&
+    job.verifiedAt === null &&
+    job.flagReasons.join() === 'pin_unconfirmed'
+  );
+}
+
+/**
+ * Returns the jobs that need review, by their most urgent reason and then newest first. Those that
+ * only lack a pin go last, since every job of a newly imported company does.
+ */
 export function sortReviewJobs(jobs: readonly Job[], today: IsoDate): Job[] {
   const newestFirst = [...jobs].sort(
     (a, b) =>
@@ -34,5 +46,7 @@ export function sortReviewJobs(jobs: readonly Job[], today: IsoDate): Job[] {
   const jobsByReason = REVIEW_REASONS.flatMap(reason =>
     newestFirst.filter(job => hasReviewReason(job, reason, today)),
   );
-  return Array.from(new Set(jobsByReason));
+  const isRoutine = (job: Job): number =>
+    Number(isFlaggedOnlyForPin(job) && !hasReviewReason(job, 'issue', today));
+  return Array.from(new Set(jobsByReason)).sort((a, b) => isRoutine(a) - isRoutine(b));
 }

@@ -16,8 +16,8 @@ type PinInputs = {
   geocode: Schemas['GeocodeResult'] | undefined;
 };
 
-// A saved pin this close to the new address's centroid suggests a corrected spelling, not a move.
-const SAME_AREA_DISTANCE_M = 15_000;
+/** A position this close to an address's centroid can be that address. */
+export const SAME_AREA_DISTANCE_M = 15_000;
 
 export function isPinConfirmed(pin: Pin | null): boolean {
   return pin?.source === 'user' || pin?.source === 'address';

@@ -14,7 +14,7 @@ import { useToday } from '@hooks/useToday';
 import { colors } from '@theme/colors';
 import { radii } from '@theme/metrics';
 import { joinDetails } from '@utils/format';
-import { hasReviewReason, listOpenIssues } from '@utils/reviewReasons';
+import { hasReviewReason, isFlaggedOnlyForPin, listOpenIssues } from '@utils/reviewReasons';
 
 export function ReviewBanner(): JSX.Element | null {
   const { t } = useTranslation();
@@ -27,6 +27,7 @@ export function ReviewBanner(): JSX.Element | null {
 
   const issueCount = jobs.flatMap(listOpenIssues).length;
   const flaggedCount = jobs.filter(job => hasReviewReason(job, 'flagged', today)).length;
+  const pinOnlyCount = jobs.filter(isFlaggedOnlyForPin).length;
   const overdueCount = jobs.filter(job => hasReviewReason(job, 'overdue', today)).length;
 
   return (
@@ -43,6 +44,7 @@ export function ReviewBanner(): JSX.Element | null {
             {joinDetails(
               issueCount > 0 && t('home.review.issues', { count: issueCount }),
               flaggedCount > 0 && t('home.flagged', { count: flaggedCount }),
+              pinOnlyCount > 0 && t('home.review.pinOnly', { count: pinOnlyCount }),
               overdueCount > 0 && t('home.review.overdue', { count: overdueCount }),
             )}
           </AppText>

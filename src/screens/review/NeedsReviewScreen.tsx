@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,8 @@ import { QueryContent } from '@components/feedback/QueryContent';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
 import { CardList } from '@components/lists/CardList';
+import { ListGroup } from '@components/lists/ListGroup';
+import { ListItem } from '@components/lists/ListItem';
 import { SyncBanner } from '@components/sync/SyncBanner';
 import { useReviewJobs } from '@hooks/useReviewJobs';
 import { useToday } from '@hooks/useToday';
@@ -22,14 +25,18 @@ import {
   type ReviewReason,
 } from '@utils/reviewReasons';
 
+import { FirstVisitsSheet } from './FirstVisitsSheet';
 import { OpenJobSheet, type OpenJobAction } from './OpenJobSheet';
 import { ReviewJobRow } from './ReviewJobRow';
+import { useFirstVisits } from './useFirstVisits';
 
 export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): JSX.Element {
   const { t } = useTranslation();
   const today = useToday();
   const query = useReviewJobs();
   const [action, setAction] = useState<OpenJobAction | null>(null);
+  const [isVerifyingVisits, setIsVerifyingVisits] = useState(false);
+  const firstVisits = useFirstVisits(query.data);
 
   const jobs = sortReviewJobs(query.data ?? [], today);
   const filterJobs = (reason: ReviewReason): Job[] =>
@@ -48,7 +55,6 @@ export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): J
       onRefresh={query.refetch}
       header={
         <>
-          {' '}
           <ScreenHeader
             title={t('review.list.title')}
             subtitle={hasJobs ? t('review.list.subtitle', { count: jobs.length }) : undefined}
@@ -72,7 +78,21 @@ export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): J
           getKey={job => job.id}
           onRefresh={query.refetch}
           header={
-            <QueryContent query={query}>{() => <SummaryCard figures={figures} />}</QueryContent>
+            <>
+              <QueryContent query={query}>{() => <SummaryCard figures={figures} />}</QueryContent>
+              {firstVisits.length > 0 && (
+                <ListGroup>
+                  <ListItem
+                    isHighlighted
+                    icon={MapPinCheck}
+                    tone="accent"
+                    title={t('review.firstVisits.title', { count: firstVisits.length })}
+                    subtitle={t('review.firstVisits.hint')}
+                    onPress={() => setIsVerifyingVisits(true)}
+                  />
+                </ListGroup>
+              )}
+            </>
           }
           renderItem={job => (
             <ReviewJobRow
@@ -97,6 +117,9 @@ export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): J
         </QueryContent>
       )}
       {action && <OpenJobSheet action={action} onClose={() => setAction(null)} />}
+      {isVerifyingVisits && (
+        <FirstVisitsSheet visits={firstVisits} onClose={() => setIsVerifyingVisits(false)} />
+      )}
     </Screen>
   );
 }

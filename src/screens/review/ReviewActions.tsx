@@ -13,6 +13,7 @@ import type { Job } from '@typings/api';
 
 import { OpenJobSheet, type OpenJobAction } from './OpenJobSheet';
 import { ShareProofButton } from './ShareProofButton';
+import { useFirstVisits, useVerifyFirstVisits } from './useFirstVisits';
 
 /** The footer of Job Review. Its main action follows the job's status. */
 export function ReviewActions({ job }: { job: Job }): JSX.Element {
@@ -21,11 +22,16 @@ export function ReviewActions({ job }: { job: Job }): JSX.Element {
   const showSnackbar = useSnackbar();
   const [action, setAction] = useState<OpenJobAction | null>(null);
   const { name } = job.yard;
+  // Verifying without the pin would leave the yard's next job flagged too.
+  const firstVisits = useFirstVisits([job]);
+  const shouldSetPin = firstVisits.some(({ yard }) => !yard.isPinConfirmed);
+  const verifyFirstVisits = useVerifyFirstVisits();
 
   const verify = useAsyncAction(async () => {
     await verifyJob(job.id);
     showSnackbar({ text: t('review.actions.verifiedMessage', { name }) });
   });
+  const verifyWithPin = useAsyncAction(() => verifyFirstVisits(firstVisits));
   const reset = useAsyncAction(async () => {
     await resetJob(job.id);
     showSnackbar({ text: t('review.actions.resetMessage', { name }) });
@@ -50,8 +56,12 @@ export function ReviewActions({ job }: { job: Job }): JSX.Element {
         <Button
           grow={1}
           icon={BadgeCheck}
-          label={t('review.actions.verify')}
-          onPress={verify.run}
+          label={
+            shouldSetPin
+              ? t('review.firstVisits.confirm', { count: 1 })
+              : t('review.actions.verify')
+          }
+          onPress={shouldSetPin ? verifyWithPin.run : verify.run}
         />
       )}
       {isCompleted && !canVerify && <ShareProofButton job={job} />}

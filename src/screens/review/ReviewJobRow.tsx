@@ -58,7 +58,7 @@ export function ReviewJobRow({ job, onPress, onAction }: ReviewJobRowProps): JSX
             <StatusTag
               key={reason}
               icon={Flag}
-              tone="danger"
+              tone={reason === 'pin_unconfirmed' ? 'neutral' : 'danger'}
               label={t(`review.flags.${reason}.tag`)}
             />
           ))}

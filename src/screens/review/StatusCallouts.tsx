@@ -32,7 +32,7 @@ export function StatusCallouts({ job }: { job: Job }): JSX.Element {
         <Callout
           key={reason}
           icon={Flag}
-          tone={job.verifiedAt ? 'neutral' : 'danger'}
+          tone={job.verifiedAt || reason === 'pin_unconfirmed' ? 'neutral' : 'danger'}
           {...describeFlag(job, reason, { t, formatMeters })}
         />
       ))}
