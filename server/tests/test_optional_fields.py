@@ -26,7 +26,7 @@ def test_optional_field_may_be_null(client, example_factory, endpoint):
     assert replace(request, options=request.options | {"json": body}).send(client).is_success
 
 
-@pytest.mark.parametrize("endpoint", ["GET /jobs"])
+@pytest.mark.parametrize("endpoint", ["GET /jobs", "GET /reports", "GET /reports/csv"])
 def test_optional_filter_may_be_empty(client, example_factory, endpoint):
     request = EXAMPLE_BUILDERS[endpoint](example_factory)
     parameters = dict.fromkeys(list_optional_parameters(endpoint), "") | request.options.get("params", {})

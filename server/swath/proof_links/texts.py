@@ -59,7 +59,7 @@ SPANISH = {
     "minutes": "{count} min",
     "kinds": {"before": "Antes", "after": "Después"},
     "photo_descriptions": {"before": "El pasto antes del corte", "after": "El pasto después del corte"},
-    "compare": "Deslice para comparar antes y después",
+    "compare": "Desliza para comparar antes y después",
     "open_photo": {"before": "Ver foto de antes", "after": "Ver foto de después"},
     "all_photos": "Todas las fotos",
     "location": "Ubicación",
@@ -68,7 +68,8 @@ SPANISH = {
     "distance": "A {distance} de la propiedad",
     "accuracy": "Precisión del GPS ±{distance}",
     "not_measured": "Sin medir",
-    "method": "El teléfono de la cuadrilla leyó su posición dos veces. La distancia es al pin de la casa.",
+    "method": "El teléfono de la cuadrilla leyó su posición dos veces. "
+    "La distancia es al pin de la propiedad.",
     "confirmed_title": "Confirmado en el lugar",
     "confirmed_detail": "El GPS ubicó a la cuadrilla a {radius} o menos al llegar y al terminar.",
     "flagged_title": "Registrado con observaciones",
@@ -83,13 +84,13 @@ SPANISH = {
     },
     "reviewed": "Revisado por {company} el {date}.",
     "print": "Imprimir o guardar como PDF",
-    "footnote": "Compartido por {company}. Este enlace funciona hasta el {date}.",
+    "footnote": "Compartido por {company}. Este enlace sirve hasta el {date}.",
     "recorded_with": "Registrado con Swath",
     "unusable_link": {
         "title": "Este enlace ya no está disponible",
         "advice": (
-            "Los enlaces funcionan por 30 días, y la compañía puede desactivarlos antes. "
-            "Pida uno nuevo a su compañía de jardinería."
+            "Los enlaces sirven por 30 días, y la empresa puede anularlos antes. "
+            "Pídele uno nuevo a tu empresa de jardinería."
         ),
     },
     "date": "{day} de {month} de {year}",

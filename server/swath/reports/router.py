@@ -36,5 +36,5 @@ async def export_report_csv(
     file_name = f"swath-report-{report_filter.from_date}-to-{report_filter.to_date}.csv"
     return CsvResponse(
         stream_csv(database, jobs=jobs, time_zone=time_zone),
-        headers={"Content-Disposition": f'attachment; filename="{file_name}"', "Cache-Control": "no-store"},
+        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
     )

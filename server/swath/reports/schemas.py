@@ -5,13 +5,13 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from swath.models import JobStatus
-from swath.schemas import CalendarDate, Schema
+from swath.schemas import CalendarDate, QueryParameters, Schema
 
 MAX_RANGE_DAYS = 1096
 MAX_PAGE_SIZE = 500
 
 
-class ReportFilter(Schema):
+class ReportFilter(QueryParameters):
     """Both dates are inclusive, and in the organization's time zone."""
 
     from_date: Annotated[CalendarDate, Field(alias="from")]

@@ -26,7 +26,7 @@ def format_cursor(date: dt.date, sort_time: dt.datetime, job_id: UUID) -> str:
     return f"{date}_{sort_time:%Y-%m-%dT%H:%M:%S.%fZ}_{job_id}"
 
 
-async def calculate_totals(session: AsyncSession, jobs: Subquery) -> ReportTotals:
+async def compute_totals(session: AsyncSession, jobs: Subquery) -> ReportTotals:
     statement = select(
         func.count().label("job_count"),
         func.count().filter(jobs.c.status == "completed").label("completed_count"),
@@ -70,7 +70,7 @@ async def build_report(session: AsyncSession, *, jobs: Subquery, query: ReportQu
         next_cursor = format_cursor(last_row.date, last_row.sort_time, last_row.job_id)
 
     return Report(
-        totals=await calculate_totals(session, jobs),
+        totals=await compute_totals(session, jobs),
         days=await count_days(session, jobs, query.list_dates()),
         items=[ReportRow.model_validate(row) for row in rows[: query.limit]],
         next_cursor=next_cursor,

@@ -50,5 +50,5 @@ async def import_yards(body: ImportRequest, admin: AdminUser, session: DatabaseS
 @router.get("/yards/export", response_class=Response, responses={200: {"content": {"text/csv": {}}}})
 async def export_yards(admin: AdminUser, session: DatabaseSession) -> Response:
     content = await export.export_yards(session, org_id=admin.org_id)
-    headers = {"Content-Disposition": 'attachment; filename="yards.csv"', "Cache-Control": "no-store"}
+    headers = {"Content-Disposition": 'attachment; filename="yards.csv"'}
     return Response(content, media_type=CSV_MEDIA_TYPE, headers=headers)

@@ -5,7 +5,7 @@ from pydantic import Field, model_validator
 
 from swath.schemas import Latitude, Longitude, Name, Schema
 from swath.yard_import.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
-from swath.yards.schemas import Address, ClientName, GateCode, RadiusM, YardNotes
+from swath.yards.schemas import Address, ClientName, GateCode, RadiusM, YardNotes, validate_pin
 
 
 class ImportField(StrEnum):
@@ -57,8 +57,7 @@ class ImportedYard(Schema):
 
     @model_validator(mode="after")
     def check_pin(self) -> Self:
-        if (self.lat is None) != (self.lng is None) or (self.is_pin_confirmed and self.lat is None):
-            raise ValueError("lat and lng must be given together, and isPinConfirmed requires them")
+        validate_pin(self.lat, self.lng, is_confirmed=self.is_pin_confirmed)
         return self
 
 

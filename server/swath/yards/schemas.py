@@ -25,6 +25,13 @@ YardNotes = Annotated[Text, Field(max_length=1000)]
 RadiusM = Annotated[int, Field(ge=25, le=5000)]
 
 
+def validate_pin(lat: float | None, lng: float | None, *, is_confirmed: bool) -> None:
+    if (lat is None) != (lng is None):
+        raise ValueError("lat and lng must be given together")
+    if is_confirmed and lat is None:
+        raise ValueError("isPinConfirmed requires lat and lng")
+
+
 class YardSchedule(Schema):
     mower_id: UUID
     weekday: int = Field(ge=0, le=6, description="0 is Sunday.")
@@ -50,10 +57,7 @@ class YardWrite(RequestBody):
 
     @model_validator(mode="after")
     def check_pin(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
-        if self.is_pin_confirmed and self.lat is None:
-            raise ValueError("isPinConfirmed requires lat and lng")
+        validate_pin(self.lat, self.lng, is_confirmed=self.is_pin_confirmed)
         return self
 
 

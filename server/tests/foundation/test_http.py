@@ -56,3 +56,8 @@ def test_an_unhandled_exception_is_a_json_500_that_names_the_request_id(create_c
     response = client.get("/failure")
     assert get_error(response) == (500, "internal_error")
     assert response.headers["X-Request-Id"] in response.json()["message"]
+
+
+@pytest.mark.parametrize("path", ["/yards/export", "/reports/csv?from=2030-06-01&to=2030-06-30"])
+def test_an_export_stays_out_of_http_caches(admin, path):
+    assert admin.get(path).headers["Cache-Control"] == "no-store"
