@@ -74,7 +74,9 @@ export function ComparisonSlider({ before, after }: ComparisonSliderProps): JSX.
         aria-valuenow={Math.round(settledFraction * 100)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          moveDivider(nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP)
+          moveDivider(
+            nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP,
+          )
         }
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={styles.frame}
@@ -111,5 +113,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   line: { position: 'absolute', top: 0, bottom: 0, width: 3, backgroundColor: colors.card },
-  handle: { padding: 11, borderRadius: radii.pill, backgroundColor: colors.card, ...shadows.raised },
+  handle: {
+    padding: 11,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    ...shadows.raised,
+  },
 });
