@@ -11,6 +11,7 @@ import { SectionHeading } from '@components/common/SectionHeading';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { QueryContent } from '@components/feedback/QueryContent';
 import { Row } from '@components/layout/Stack';
+import { useIncrementalItems } from '@hooks/useIncrementalItems';
 import type { useRoutes } from '@hooks/useRoutes';
 import { useTeam } from '@hooks/useTeam';
 import type { IsoDate } from '@utils/dates';
@@ -25,12 +26,15 @@ type DayRoutesProps = {
   onNewRoute: () => void;
 };
 
+const INITIAL_CARD_COUNT = 5;
+
 export function DayRoutes({ date, query, isSettingUp, onNewRoute }: DayRoutesProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: team } = useTeam();
   // A route whose jobs were all moved or removed still exists on the server.
   const routes = query.data?.filter(route => route.jobs.length > 0) ?? [];
+  const renderedRoutes = useIncrementalItems(routes, INITIAL_CARD_COUNT);
 
   return (
     <>
@@ -57,7 +61,7 @@ export function DayRoutes({ date, query, isSettingUp, onNewRoute }: DayRoutesPro
               />
             </Card>
           ) : (
-            routes.map(route => (
+            renderedRoutes.map(route => (
               <RouteCard
                 key={route.id}
                 route={route}

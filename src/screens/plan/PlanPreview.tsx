@@ -10,6 +10,7 @@ import { FigureRow } from '@components/common/FigureRow';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { useActiveMembers } from '@hooks/useActiveMembers';
 import { useFormatters } from '@hooks/useFormatters';
+import { useIncrementalItems } from '@hooks/useIncrementalItems';
 import type { IsoDate } from '@utils/dates';
 import { countAddedStops, type WeekPlan } from '@utils/weekPlan';
 
@@ -18,12 +19,18 @@ import { OmittedYards } from './OmittedYards';
 
 type PlanPreviewProps = { plan: WeekPlan; weekStart: IsoDate };
 
+const INITIAL_CARD_COUNT = 5;
+
 export function PlanPreview({ plan, weekStart }: PlanPreviewProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCount } = useFormatters();
   const { data: members = [] } = useActiveMembers();
   const { routes, omittedYards, alreadyPlannedCount } = plan;
+  const mowers = useIncrementalItems(
+    members.filter(member => routes.some(route => route.mowerId === member.id)),
+    INITIAL_CARD_COUNT,
+  );
 
   if (routes.length === 0 && omittedYards.length === 0 && alreadyPlannedCount === 0) {
     return (
@@ -67,19 +74,14 @@ export function PlanPreview({ plan, weekStart }: PlanPreviewProps): JSX.Element 
         </Card>
       )}
       <OmittedYards omittedYards={omittedYards} />
-      {members.map(({ id, displayName }) => {
-        const mowerRoutes = routes.filter(route => route.mowerId === id);
-        return (
-          mowerRoutes.length > 0 && (
-            <MowerWeekCard
-              key={id}
-              mowerName={displayName}
-              routes={mowerRoutes}
-              weekStart={weekStart}
-            />
-          )
-        );
-      })}
+      {mowers.map(({ id, displayName }) => (
+        <MowerWeekCard
+          key={id}
+          mowerName={displayName}
+          routes={routes.filter(route => route.mowerId === id)}
+          weekStart={weekStart}
+        />
+      ))}
     </>
   );
 }

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/buttons/Button';
 import { SectionHeading } from '@components/common/SectionHeading';
-import { StopNumber } from '@components/jobs/StopNumber';
 import { ListGroup } from '@components/lists/ListGroup';
-import { ListItem } from '@components/lists/ListItem';
 import { ModalSheet } from '@components/overlays/ModalSheet';
 import type { Job } from '@typings/api';
-import { getStreetLine } from '@utils/format';
 
+import { JobOptionRow } from './JobOptionRow';
 import { useSelection } from './useSelection';
 
 type SelectJobsSheetProps = {
@@ -50,13 +48,11 @@ export function SelectJobsSheet({ jobs, onContinue, onClose }: SelectJobsSheetPr
       />
       <ListGroup>
         {jobs.map(job => (
-          <ListItem
+          <JobOptionRow
             key={job.id}
-            leading={<StopNumber sequence={job.sequence} />}
-            title={job.yard.name}
-            subtitle={getStreetLine(job.yard.address)}
-            selection={{ role: 'checkbox', isSelected: selectedIds.includes(job.id) }}
-            onPress={() => toggleId(job.id)}
+            job={job}
+            isSelected={selectedIds.includes(job.id)}
+            onToggle={toggleId}
           />
         ))}
       </ListGroup>

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Sun from 'lucide-react-native/icons/sun';
-import { useEffect, useState, type JSX } from 'react';
+import { useCallback, useEffect, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/buttons/Button';
@@ -45,7 +45,10 @@ export function TodayScreen(): JSX.Element {
   const counts = countJobs(jobs);
   const hasJobs = jobs.length > 0;
   const isMapShown = view === 'map' && hasJobs;
-  const openJob = (jobId: string): void => navigation.navigate('Job', { jobId });
+  const openJob = useCallback(
+    (jobId: string) => navigation.navigate('Job', { jobId }),
+    [navigation],
+  );
   const progressTitle = isToday
     ? t('common.progress', { done: counts.completed, total: counts.total })
     : t('today.stopCount', { count: counts.total });
