@@ -13,15 +13,14 @@ import { useWrites } from '@hooks/useWrites';
 import type { Job } from '@typings/api';
 import { getStreetLine } from '@utils/format';
 import { createJobTextSchema } from '@utils/jobRules';
+import { listSkipPresets } from '@utils/skipReasons';
 
 type SkipSheetProps = { job: Job; onClose: () => void; onSkipped: () => void };
-
-const PRESET_NAMES = ['gateLocked', 'dog', 'tooWet', 'notNeeded', 'clientAsked'] as const;
 
 export function SkipSheet({ job, onClose, onSkipped }: SkipSheetProps): JSX.Element {
   const { t } = useTranslation();
   const { skipJob } = useWrites();
-  const presets = PRESET_NAMES.map(name => t(`job.skip.presets.${name}`));
+  const presets = listSkipPresets(t);
   const form = useValidatedForm({
     initialValues: { reason: '' },
     schema: v.object({

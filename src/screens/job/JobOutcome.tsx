@@ -8,6 +8,7 @@ import { Callout } from '@components/feedback/Callout';
 import { useFormatters } from '@hooks/useFormatters';
 import type { Job } from '@typings/api';
 import { getMinutesBetween } from '@utils/dates';
+import { translateSkipReason } from '@utils/skipReasons';
 
 export function JobOutcome({ job }: { job: Job }): JSX.Element | null {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function JobOutcome({ job }: { job: Job }): JSX.Element | null {
         icon={SkipForward}
         tone="neutral"
         title={t('job.outcome.skippedTitle')}
-        message={job.skipReason ?? undefined}
+        message={translateSkipReason(job.skipReason, t)}
       />
     );
   }

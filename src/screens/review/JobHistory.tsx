@@ -15,6 +15,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import type { JobDetail } from '@typings/api';
 import { joinDetails } from '@utils/format';
 import { listJobHistory } from '@utils/jobHistory';
+import { translateSkipReason } from '@utils/skipReasons';
 
 const EVENT_ICONS = {
   scheduled: Calendar,
@@ -34,7 +35,7 @@ export function JobHistory({ job }: { job: JobDetail }): JSX.Element | null {
     key: String(index),
     icon: EVENT_ICONS[type],
     title: t(`review.events.${type}`),
-    detail: joinDetails(actorName, skipReason),
+    detail: joinDetails(actorName, translateSkipReason(skipReason, t)),
     time: formatDateTime(occurredAt),
   }));
 

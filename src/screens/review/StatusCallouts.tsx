@@ -13,6 +13,7 @@ import { useToday } from '@hooks/useToday';
 import type { Job } from '@typings/api';
 import { describeFlag } from '@utils/flagDescriptions';
 import { hasReviewReason } from '@utils/reviewReasons';
+import { translateSkipReason } from '@utils/skipReasons';
 
 /** What an admin should know first: the job's state, and each reason for its flag. */
 export function StatusCallouts({ job }: { job: Job }): JSX.Element {
@@ -55,7 +56,7 @@ function IncompleteCallout({ job }: { job: Job }): JSX.Element {
         icon={SkipForward}
         tone="neutral"
         title={t('common.jobStatus.skipped')}
-        message={job.skipReason ?? undefined}
+        message={translateSkipReason(job.skipReason, t)}
       />
     );
   }

@@ -1,4 +1,5 @@
 import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { JobStatusTag } from '@components/jobs/JobStatusTag';
 import { StopNumber } from '@components/jobs/StopNumber';
@@ -7,10 +8,12 @@ import { useFormatters } from '@hooks/useFormatters';
 import type { Job } from '@typings/api';
 import { getMinutesBetween } from '@utils/dates';
 import { getDistinctYardName, getStreetLine, joinDetails } from '@utils/format';
+import { translateSkipReason } from '@utils/skipReasons';
 
 type StopRowProps = { job: Job; isCurrent: boolean; onOpenJob: (jobId: string) => void };
 
 export function StopRow({ job, isCurrent, onOpenJob }: StopRowProps): JSX.Element {
+  const { t } = useTranslation();
   const { formatMinutes } = useFormatters();
   const minutes = getMinutesBetween(job.startedAt, job.completedAt);
   const openVariant = isCurrent ? 'current' : 'regular';
@@ -20,7 +23,7 @@ export function StopRow({ job, isCurrent, onOpenJob }: StopRowProps): JSX.Elemen
       title={getStreetLine(job.yard.address)}
       subtitle={
         job.status === 'skipped' && job.skipReason
-          ? job.skipReason
+          ? translateSkipReason(job.skipReason, t)
           : joinDetails(getDistinctYardName(job.yard), minutes !== null && formatMinutes(minutes))
       }
       leading={
