@@ -160,3 +160,21 @@ test("a new company's checklist ends with its first route", async ({ company, op
   await expect(phone.screen.getByTestId('route-card')).toBeVisible();
   await expect(phone.getRow('Build a route')).toHaveCount(0);
 });
+
+test('one tap selects the matches of a search that have no job that week', async ({
+  company,
+  openPhone,
+}) => {
+  const [plannedYard] = await company.addYards(3, () => ({ notes: 'Monday crew' }));
+  await company.addYard();
+  await company.addRoute(await company.addMower('Tasha Brooks'), [plannedYard]);
+  await company.addMower('Luis Ortega');
+  const phone = await openPhone(company.admin);
+  await startNewRoute(phone, 'Luis Ortega');
+  await phone.tap('Add yards');
+
+  await phone.fill('Search yards', 'monday crew');
+  await phone.tap('Select 2');
+
+  await expect(phone.getButton('Add 2 yards')).toBeVisible();
+});

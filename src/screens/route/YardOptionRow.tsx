@@ -8,7 +8,7 @@ import { StatusTag } from '@components/common/StatusTag';
 import { Row } from '@components/layout/Stack';
 import { ListItem } from '@components/lists/ListItem';
 import { useFormatters } from '@hooks/useFormatters';
-import { getFirstName, getStreetLine, joinDetails } from '@utils/format';
+import { getDistinctYardName, getFirstName, getStreetLine, joinDetails } from '@utils/format';
 import type { YardOption } from '@utils/yardOptions';
 
 type YardOptionRowProps = {
@@ -40,7 +40,7 @@ export const YardOptionRow = memo(function YardOptionRowView({
     <ListItem
       title={yard.name}
       subtitle={joinDetails(
-        getStreetLine(yard.address),
+        getDistinctYardName(yard) && getStreetLine(yard.address),
         isUnscheduled && date && t('route.picker.lastMowed', { date: formatDate(date, 'short') }),
       )}
       selection={{ role: 'checkbox', isSelected }}

@@ -32,7 +32,7 @@ type YardPickerSheetProps = {
 };
 
 function getSearchText({ yard }: YardOption): string {
-  return `${yard.name} ${yard.address} ${yard.clientName ?? ''}`;
+  return `${yard.name} ${yard.address} ${yard.clientName ?? ''} ${yard.notes ?? ''}`;
 }
 
 export function YardPickerSheet({
@@ -67,18 +67,28 @@ export function YardPickerSheet({
   const matches = useSearch(options, getSearchText, query);
   const capacity = MAX_STOPS_PER_ROUTE - routeYardIds.length;
   const isFull = selectedIds.length >= capacity;
-  const dueYardIds = matches
+  // These have no job that week and are not selected yet.
+  const freeOptions = matches.filter(({ job, yard }) => !job && !selectedIds.includes(yard.id));
+  const freeYardIds = freeOptions.map(option => option.yard.id);
+  const dueYardIds = freeOptions
     .filter(
       ({ availability, yard }) => availability === 'due' && yard.schedule?.mowerId === mowerId,
     )
-    .map(option => option.yard.id)
-    .filter(yardId => !selectedIds.includes(yardId));
+    .map(option => option.yard.id);
+  const selectYards = (yardIds: string[]): void =>
+    setSelectedIds([...selectedIds, ...yardIds].slice(0, capacity));
 
   function getSelectionAction(): { label: string; onPress: () => void } | undefined {
     if (dueYardIds.length > 0 && !isFull) {
       return {
         label: t('route.picker.selectDue', { count: dueYardIds.length }),
-        onPress: () => setSelectedIds([...selectedIds, ...dueYardIds].slice(0, capacity)),
+        onPress: () => selectYards(dueYardIds),
+      };
+    }
+    if (query.trim() !== '' && freeYardIds.length > 0 && !isFull) {
+      return {
+        label: t('route.picker.selectMatches', { count: freeYardIds.length }),
+        onPress: () => selectYards(freeYardIds),
       };
     }
     return selectedIds.length > 0
