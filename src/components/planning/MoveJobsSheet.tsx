@@ -82,6 +82,9 @@ export function MoveJobsSheet({
     { isErrorInline: true },
   );
 
+  // One date for several weeks of a member's jobs would merge each yard's visits into one.
+  const canChooseDate =
+    excludedMowerId === undefined || new Set(scheduledJobs.map(job => job.date)).size === 1;
   const sourceMowerIds = new Set(scheduledJobs.map(job => job.mowerId));
   const mowerOptions = members
     .filter(member => member.id !== excludedMowerId)
@@ -114,15 +117,21 @@ export function MoveJobsSheet({
       <QueryContent query={membersQuery} skeleton={<ListSkeleton rowCount={3} />}>
         {() => (
           <>
-            <MoveDateField
-              sourceDate={scheduledJobs[0]?.date ?? today}
-              canKeepDate={defaultDate === undefined}
-              value={date}
-              onChange={setDate}
-            />
+            {canChooseDate && (
+              <MoveDateField
+                sourceDate={scheduledJobs[0]?.date ?? today}
+                canKeepDate={defaultDate === undefined}
+                value={date}
+                onChange={setDate}
+              />
+            )}
             <ChoiceField
               label={t('plan.move.mower')}
-              hint={t('plan.move.hint')}
+              hint={
+                move.longestMergedStopCount === null || isMowerMissing
+                  ? t('plan.move.hint')
+                  : t('plan.move.mergeHint', { stopCount: move.longestMergedStopCount })
+              }
               options={excludedMowerId === undefined ? [keepOption, ...mowerOptions] : mowerOptions}
               value={mowerId ?? KEEP_MOWER}
               onChange={option => setMowerId(option === KEEP_MOWER ? null : option)}

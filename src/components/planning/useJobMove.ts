@@ -2,11 +2,14 @@ import { useRoutes } from '@hooks/useRoutes';
 import { useToday } from '@hooks/useToday';
 import type { Job } from '@typings/api';
 import { planJobMove, type JobMove, type MoveTarget } from '@utils/moveJobs';
+import { findRoute } from '@utils/routeDraft';
 
 type JobMovePreview = JobMove & {
   isLoading: boolean;
   /** False when the destination routes are not cached. Undo could then remove their own jobs. */
   isDestinationKnown: boolean;
+  /** The stop count of the longest route that gains jobs and had some already, if there is one. */
+  longestMergedStopCount: number | null;
 };
 
 export function useJobMove(
@@ -22,9 +25,17 @@ export function useJobMove(
   const sources = useRoutes(firstDate, firstDate);
   const destinations = useRoutes(target.date ?? firstDate, target.date ?? lastDate);
   const routes = [...(destinations.data ?? []), ...(sources.data ?? [])];
+  const move = planJobMove({ jobs, target, routes, activeMowerIds });
+  const mergedStopCounts = move.changes
+    .filter(
+      ({ mowerId, date, yardIds }) =>
+        yardIds.length > 0 && findRoute(routes, mowerId, date)?.jobs.length,
+    )
+    .map(({ yardIds }) => yardIds.length);
 
   return {
-    ...planJobMove({ jobs, target, routes, activeMowerIds }),
+    ...move,
+    longestMergedStopCount: mergedStopCounts.length > 0 ? Math.max(...mergedStopCounts) : null,
     isLoading: destinations.isLoading,
     isDestinationKnown: destinations.data !== undefined,
   };
