@@ -16,6 +16,7 @@ import { useDevice } from '@hooks/useDevice';
 import { useFormatters } from '@hooks/useFormatters';
 import { useRoutes } from '@hooks/useRoutes';
 import { useSession } from '@hooks/useSession';
+import { useTeam } from '@hooks/useTeam';
 import type { IsoDate } from '@utils/dates';
 import { capitalizeText, joinDetails } from '@utils/format';
 import { findRoute } from '@utils/routeDraft';
@@ -34,6 +35,7 @@ export function NewRouteSheet({ date, onSelectDate, onClose }: NewRouteSheetProp
   const { DatePicker } = useDevice();
   const { user } = useSession();
   const membersQuery = useActiveMembers();
+  const hasOpenInvite = useTeam().data?.some(member => member.status === 'invited');
   const { data: routes } = useRoutes(date, date);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -56,7 +58,7 @@ export function NewRouteSheet({ date, onSelectDate, onClose }: NewRouteSheetProp
         {members => (
           <FieldFrame
             label={t('home.newRoute.mower')}
-            hint={members.length === 1 ? t('home.newRoute.inviteHint') : undefined}
+            hint={members.length === 1 || hasOpenInvite ? t('home.newRoute.inviteHint') : undefined}
           >
             <ListGroup>
               {members.map(({ id, displayName }) => (

@@ -23,8 +23,24 @@ export function StartFixRow({ job }: { job: Job }): JSX.Element | null {
   }
   // Computed here so that it shows offline. The server's own figure decides the flag.
   const pin = getConfirmedPin(job.yard);
-  const subtitle = pin
-    ? t('job.startFix.distance', { distance: formatMeters(getDistanceM(fix, pin)) })
-    : t('job.startFix.recorded');
-  return <ListItem icon={MapPinCheck} title={title} subtitle={subtitle} />;
+  if (!pin) {
+    return <ListItem icon={MapPinCheck} title={title} subtitle={t('job.startFix.recorded')} />;
+  }
+  const distanceM = getDistanceM(fix, pin);
+  const distance = formatMeters(distanceM);
+  return distanceM > job.yard.radiusM ? (
+    <ListItem
+      isHighlighted
+      icon={MapPinOff}
+      tone="accent"
+      title={title}
+      subtitle={t('job.startFix.far', { distance })}
+    />
+  ) : (
+    <ListItem
+      icon={MapPinCheck}
+      title={title}
+      subtitle={t('job.startFix.distance', { distance })}
+    />
+  );
 }

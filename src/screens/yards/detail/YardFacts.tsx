@@ -13,6 +13,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useTeam } from '@hooks/useTeam';
 import { useToday } from '@hooks/useToday';
 import type { Job, Yard } from '@typings/api';
+import { shiftDate } from '@utils/dates';
 import { capitalizeText, joinDetails } from '@utils/format';
 import { describeSchedule, getNextDueDate } from '@utils/schedules';
 
@@ -25,7 +26,8 @@ export function YardFacts({ yard, nextJob, onEdit }: YardFactsProps): JSX.Elemen
   const today = useToday();
   const { schedule } = yard;
   const mower = useTeam().data?.find(member => member.id === schedule?.mowerId);
-  const dueDate = schedule && !yard.archived ? getNextDueDate(schedule, today) : null;
+  const fromDate = yard.lastMowedDate === today ? shiftDate(today, 1) : today;
+  const dueDate = schedule && !yard.archived ? getNextDueDate(schedule, fromDate) : null;
   const dueText = dueDate && t('yards.schedule.nextDue', { date: formatDate(dueDate, 'short') });
 
   return (
