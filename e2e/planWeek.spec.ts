@@ -61,6 +61,26 @@ test('the preview names a yard whose mower is deactivated', async ({ company, op
   await expect(phone.getRow('1 yard has a deactivated mower')).toContainText(yard.name);
 });
 
+test("a deactivated mower's yards are handed over from the preview", async ({
+  company,
+  openPhone,
+}) => {
+  const [formerMower, tasha] = await addCrew(company);
+  const date = getNextWeek(company).from;
+  const yard = await company.addYard({ schedule: createSchedule(formerMower, date) });
+  await company.admin.api.patch(`/team/${formerMower.id}`, { status: 'deactivated' });
+  const phone = await openPhone(company.admin);
+  await openNextWeekPlan(phone);
+
+  await phone.getRow('1 yard has a deactivated mower').click();
+  await phone.tap('Hand over Luis’s yards');
+  await phone.getByRole('radio', tasha.name).click();
+  await phone.tap('Hand over 1 yard');
+  await phone.tap('Plan 1 stop');
+
+  await expect.poll(() => getStopNames(company, tasha, date)).toEqual([yard.name]);
+});
+
 test('next week can be planned offline', async ({ company, openPhone }) => {
   const mower = await company.addMower();
   const date = getNextWeek(company).to;

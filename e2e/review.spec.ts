@@ -1,9 +1,9 @@
 import type { Locator } from '@playwright/test';
 
-import type { Yard } from '@typings/api';
 import { shiftDate } from '@utils/dates';
 
 import { expect, test } from './support/fixtures';
+import { listYards } from './support/yardSteps';
 import type { Phone } from './support/Phone';
 
 async function dragHorizontally(
@@ -102,6 +102,23 @@ test.describe('Job Review', () => {
     await expect.poll(async () => (await company.getJob(job)).status).toBe('scheduled');
   });
 
+  test('first visits set their pins and are verified together', async ({ company, openPhone }) => {
+    const yards = await company.addYards(2, () => ({ isPinConfirmed: false }));
+    for (const job of (await company.addRoute(await company.addMower(), yards)).jobs) {
+      await company.completeJob(job);
+    }
+    const phone = await openPhone(company.admin);
+
+    await phone.getRow('2 only need a pin').click();
+    await phone.getRow('2 first visits').click();
+    await phone.tap('Set 2 pins and verify');
+
+    await expect(phone.getText('All caught up')).toBeVisible();
+    await expect
+      .poll(() => listYards(company))
+      .toMatchObject([{ isPinConfirmed: true }, { isPinConfirmed: true }]);
+  });
+
   test('a visit sets the pin of a yard', async ({ company, openPhone }) => {
     const scheduledJob = await company.addJob(await company.addMower(), { isPinConfirmed: false });
     const job = await company.completeJob(scheduledJob, { accuracyM: 4 });
@@ -112,7 +129,7 @@ test.describe('Job Review', () => {
     await phone.tap('Set the pin');
 
     await expect
-      .poll(async () => (await company.admin.api.get<{ items: Yard[] }>('/yards')).data.items)
+      .poll(() => listYards(company))
       .toMatchObject([{ lat: job.endLat, lng: job.endLng, isPinConfirmed: true }]);
   });
 

@@ -27,6 +27,9 @@ test('planning next week', async ({ company, openPhone, capture }) => {
 
   await phone.getRow(t('plan.week.omitted.inactive_mower.title', { count: 4 })).click();
   await capture(phone, 'omitted-yards');
+  await phone.tap(t('plan.reassign.action', { name: 'Ray' }));
+  await phone.getByRole('radio', 'Tasha Brooks').click();
+  await capture(phone, 'hand-over-yards');
   await phone.tap(t('common.close'));
 
   await phone.tap(t('plan.week.confirm', { count: 52 }));

@@ -33,6 +33,23 @@ test('flagged job', async ({ company, openPhone, capture }) => {
   await capture(phone, 'job-revoke-link');
 });
 
+test('first visits', async ({ company, openPhone, capture }) => {
+  const yards = await company.addYards(4, () => ({ isPinConfirmed: false }));
+  for (const job of (await company.addRoute(await company.addMower(), yards)).jobs) {
+    await company.completeJob(job);
+  }
+  const phone = await openPhone(company.admin);
+  const { t } = phone;
+
+  await phone.getRow(t('home.review.title', { count: 4 })).click();
+  const firstVisitsRow = phone.getRow(t('review.firstVisits.title', { count: 4 }));
+  await expect(firstVisitsRow).toBeVisible();
+  await capture(phone, 'list-first-visits');
+
+  await firstVisitsRow.click();
+  await capture(phone, 'first-visits');
+});
+
 test('job with an unchecked pin', async ({ company, openPhone, capture }) => {
   const mower = await company.addMower('María Guadalupe Fernández de la Torre');
   const job = await company.addJob(mower, { name: LONG_NAME, isPinConfirmed: false });

@@ -64,3 +64,11 @@ test("yesterday's running job and long text", async ({ company, openPhone, captu
   await expect(phone.getButton(phone.t('today.openJob'))).toBeVisible();
   await capture(phone, 'running-since-yesterday');
 });
+
+test('a map without confirmed pins', async ({ company, openPhone, capture }) => {
+  const mower = await company.addMower();
+  await company.addJob(mower, { isPinConfirmed: false });
+  const phone = await openPhone(mower);
+  await phone.getByRole('radio', phone.t('today.map')).click();
+  await capture(phone, 'map-without-pins');
+});
