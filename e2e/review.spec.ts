@@ -102,6 +102,18 @@ test.describe('Job Review', () => {
     await expect.poll(async () => (await company.getJob(job)).status).toBe('scheduled');
   });
 
+  test('a preset skip reason is shown in the language of the admin', async ({
+    company,
+    openPhone,
+  }) => {
+    const job = await company.skipJob(await company.addJob(await company.addMower()), 'Muy mojado');
+    const phone = await openPhone(company.admin);
+
+    await phone.navigate('JobReview', { jobId: job.id });
+
+    await expect(phone.getText('Too wet')).toBeVisible();
+  });
+
   test('first visits set their pins and are verified together', async ({ company, openPhone }) => {
     const yards = await company.addYards(2, () => ({ isPinConfirmed: false }));
     for (const job of (await company.addRoute(await company.addMower(), yards)).jobs) {

@@ -11,7 +11,7 @@ import { ModalSheet } from '@components/overlays/ModalSheet';
 import { PhotoThumbnail } from '@components/proof/PhotoThumbnail';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFormatters } from '@hooks/useFormatters';
-import { useSelection } from '@screens/route/useSelection';
+import { useSelection } from '@hooks/useSelection';
 import { sortPhotos } from '@utils/comparedPhotos';
 import { getMinutesBetween } from '@utils/dates';
 import type { FirstVisit } from '@utils/firstVisits';

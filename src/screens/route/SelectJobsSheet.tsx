@@ -5,10 +5,10 @@ import { Button } from '@components/buttons/Button';
 import { SectionHeading } from '@components/common/SectionHeading';
 import { ListGroup } from '@components/lists/ListGroup';
 import { ModalSheet } from '@components/overlays/ModalSheet';
+import { useSelection } from '@hooks/useSelection';
 import type { Job } from '@typings/api';
 
 import { JobOptionRow } from './JobOptionRow';
-import { useSelection } from './useSelection';
 
 type SelectJobsSheetProps = {
   jobs: Job[];

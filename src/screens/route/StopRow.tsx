@@ -17,7 +17,7 @@ import { useIsNarrow } from '@hooks/useIsNarrow';
 import { colors } from '@theme/colors';
 import { radii, sizes, spacing } from '@theme/metrics';
 import { shadows } from '@theme/surfaces';
-import { getStreetLine } from '@utils/format';
+import { getDistinctYardName, getStreetLine } from '@utils/format';
 import type { Stop } from '@utils/routeDraft';
 
 import { StopTags } from './StopTags';
@@ -47,9 +47,11 @@ export function StopRow({ stop, sequence, onOpenMenu }: StopRowProps): JSX.Eleme
         />
         <Column gap="xxs" isFlexible>
           <AppText variant="row">{stop.name}</AppText>
-          <AppText variant="meta" color="textSecondary">
-            {getStreetLine(stop.address)}
-          </AppText>
+          {getDistinctYardName(stop) !== undefined && (
+            <AppText variant="meta" color="textSecondary">
+              {getStreetLine(stop.address)}
+            </AppText>
+          )}
           {job && <StopTags job={job} />}
         </Column>
       </PressableSurface>

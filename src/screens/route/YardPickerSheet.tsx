@@ -15,12 +15,12 @@ import { ModalSheet } from '@components/overlays/ModalSheet';
 import { useRoutes } from '@hooks/useRoutes';
 import { useSearch } from '@hooks/useSearch';
 import { useYards } from '@hooks/useYards';
+import { useSelection } from '@hooks/useSelection';
 import { type IsoDate } from '@utils/dates';
 import { MAX_STOPS_PER_ROUTE } from '@utils/routeDraft';
 import { getWeekRange } from '@utils/weekPlan';
 import { getYardOptions, type YardOption } from '@utils/yardOptions';
 
-import { useSelection } from './useSelection';
 import { YardOptionRow } from './YardOptionRow';
 
 type YardPickerSheetProps = {

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobStatusTag } from '@components/jobs/JobStatusTag';
@@ -12,7 +12,11 @@ import { translateSkipReason } from '@utils/skipReasons';
 
 type StopRowProps = { job: Job; isCurrent: boolean; onOpenJob: (jobId: string) => void };
 
-export function StopRow({ job, isCurrent, onOpenJob }: StopRowProps): JSX.Element {
+export const StopRow = memo(function StopRowView({
+  job,
+  isCurrent,
+  onOpenJob,
+}: StopRowProps): JSX.Element {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatters();
   const minutes = getMinutesBetween(job.startedAt, job.completedAt);
@@ -37,4 +41,4 @@ export function StopRow({ job, isCurrent, onOpenJob }: StopRowProps): JSX.Elemen
       onPress={() => onOpenJob(job.id)}
     />
   );
-}
+});
