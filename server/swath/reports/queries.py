@@ -51,8 +51,9 @@ def select_report_jobs(*, org_id: UUID, time_zone: ZoneInfo, report_filter: Repo
         Job.status,
         Job.started_at,
         Job.completed_at,
-        Job.start_distance_m,
-        Job.end_distance_m,
+        # The distance to an unconfirmed pin, often a ZIP centroid, would read as a mower who was far away.
+        case((Job.snapshot_is_pin_confirmed.is_(True), Job.start_distance_m)).label("start_distance_m"),
+        case((Job.snapshot_is_pin_confirmed.is_(True), Job.end_distance_m)).label("end_distance_m"),
         Job.flagged,
         Job.verified_at,
         Job.skip_reason,

@@ -193,3 +193,11 @@ def test_other_organization_sees_no_jobs(foreign_admin, mower, database, path):
     response = foreign_admin.get(path, params=JUNE | {"mowerId": str(mower.id)})
 
     assert (response.status_code, "Juniper" in response.text) == (200, False)
+
+
+def test_job_with_an_unconfirmed_pin_has_no_distances(admin, mower, database):
+    insert_completed_job(database, mower, snapshot_is_pin_confirmed=False)
+
+    [row] = admin.get("/reports", params=JUNE).json()["items"]
+
+    assert (row["startDistanceM"], row["endDistanceM"]) == (None, None)
