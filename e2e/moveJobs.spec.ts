@@ -70,7 +70,7 @@ test('Undo restores both days', async ({ company, openPhone }) => {
 test('a move made offline arrives after reconnecting', async ({ company, openPhone }) => {
   const { getRoutes, movedRoutes } = await addRainyDay(company);
   const phone = await openPhone(company.admin);
-  await expect(phone.getText(/^Synced|^Hasn’t synced/).first()).toBeVisible();
+  await expect(phone.getText(/^Synced|^Not synced/).first()).toBeVisible();
   await phone.updateSettings({ isAirplaneMode: true });
   await moveDayToTomorrow(phone);
   await expect(phone.getButton('Undo')).toBeVisible();
@@ -149,7 +149,7 @@ test('an offline move to a day that is not cached keeps the jobs of that day', a
   const movedJob = await company.addJob(mower);
   const uncachedJob = await company.addJob(mower, {}, distantDate);
   const phone = await openPhone(company.admin);
-  await expect(phone.getText('Hasn’t synced yet')).toBeVisible();
+  await expect(phone.getText('Not synced yet')).toBeVisible();
   await phone.updateSettings({ isAirplaneMode: true });
 
   await phone.tap('Move this day’s jobs');

@@ -111,6 +111,7 @@ test.describe('Job Review', () => {
 
     await phone.navigate('JobReview', { jobId: job.id });
 
+    await expect(phone.getText('Luis Ortega · Too wet')).toBeVisible();
     await expect(phone.getText('Too wet')).toBeVisible();
   });
 
