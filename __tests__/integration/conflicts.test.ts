@@ -101,6 +101,19 @@ test('a completion wins over a later skip by the admin', async () => {
   expect((await company.fetchJob(jobId)).status).toBe('completed');
 });
 
+test('a Start that loses to a skip is not reported as lost when its completion follows', async () => {
+  const { company, phone, jobId } = await setUpMower();
+  phone.goOffline();
+  await mowYard(phone, jobId);
+  await phone.waitUntilIdle();
+
+  const skip = { status: 'skipped', skipReason: 'Rain', updatedAt: new Date() };
+  await sendRequest(`PUT /jobs/${jobId}`, company.admin, skip);
+  await phone.reconnect();
+
+  expect(phone.state.sync).toMatchObject({ items: [], lostEdits: [] });
+});
+
 describe('an admin', () => {
   test('is told when a yard edit loses to a newer one', async () => {
     const { company, phone } = await setUpAdmin();
@@ -140,6 +153,17 @@ describe('an admin', () => {
     await phone.sync();
 
     expect((await company.fetchRoutes())[0].jobs).toHaveLength(3);
+  });
+
+  test('can verify several jobs at once', async () => {
+    const { company, phone } = await setUpAdmin();
+    await Promise.all(company.jobIds.map(jobId => phone.writes.skipJob(jobId, 'Rain')));
+
+    await phone.writes.verifyJobs(company.jobIds);
+    await phone.sync();
+
+    const [route] = await company.fetchRoutes();
+    expect(route.jobs.map(job => job.verifiedAt !== null)).toEqual([true, true, true]);
   });
 
   test('can create a yard, plan it and mow it, all offline', async () => {

@@ -135,21 +135,52 @@ test('after a 503, the passing of time alone empties the queue', async () => {
   expect(phone.queue).toEqual([]);
 });
 
-test.each(['PUT /notes', 'POST /photos'])(
-  'a %s that is never answered times out and is retried',
-  async endpoint => {
-    const { phone, jobId } = await setUpMower();
-    phone.timeouts = { requestMs: 3_000, transferMs: 3_000 };
-    await phone.restart();
-    phone.intercept = faults.onEndpoint(endpoint, faults.hang, 1);
+test('a request and an upload that are never answered time out without using an attempt', async () => {
+  const { phone, jobId } = await setUpMower();
+  phone.timeouts = { requestMs: 100, transferMs: 100 };
+  phone.intercept = faults.hang;
+  await phone.restart();
 
-    await phone.writes.addNote(jobId, 'Edged the drive');
-    await phone.takePhoto(jobId, 'before');
-    await phone.advanceTimers(5_000);
+  await phone.writes.addNote(jobId, 'Edged the drive');
+  await phone.takePhoto(jobId, 'before');
+  await phone.sync();
 
-    expect(phone.queue).toEqual([]);
-  },
-);
+  expect(phone.queue).toMatchObject([{ attempts: 0 }, { attempts: 0 }]);
+});
+
+test('the first successful poll after a loss of signal ends the backoff', async () => {
+  const { phone, jobId } = await setUpMower();
+  phone.goOffline();
+  await phone.writes.addNote(jobId, 'Edged the drive');
+  for (let count = 0; count < 7; count++) {
+    await phone.advanceTimers(300_000);
+  }
+
+  phone.intercept = faults.deliver;
+  await phone.advanceTimers(POLL_INTERVAL_MS);
+
+  expect(phone.queue).toEqual([]);
+});
+
+test("a proxy's 413 page is reported as a request that is too large", async () => {
+  const { phone, jobId } = await setUpMower();
+  phone.intercept = faults.onEndpoint('POST /photos', faults.respondWithHtml(413));
+
+  await phone.takePhoto(jobId, 'before');
+  await phone.sync();
+
+  expect(phone.queue).toMatchObject([{ lastError: 'request_too_large' }]);
+});
+
+test('a photo that cannot be read is shown as refused', async () => {
+  const { phone, jobId } = await setUpMower();
+  phone.device.services.files.getSize = () => Promise.reject(new Error('EIO'));
+
+  await phone.takePhoto(jobId, 'before');
+  await phone.sync();
+
+  expect(phone.queue).toMatchObject([{ lastError: 'unknown' }]);
+});
 
 describe('the limit of 10 attempts', () => {
   async function failNote(status: number, attemptCount: number) {
@@ -185,6 +216,15 @@ describe('the limit of 10 attempts', () => {
 
     await phone.engine.retry(phone.queue[0]);
     await phone.waitUntilIdle();
+
+    expect(phone.queue).toEqual([]);
+  });
+
+  test('is lifted by the "Sync now" button', async () => {
+    const phone = await failNote(500, 10);
+    phone.intercept = faults.deliver;
+
+    await phone.engine.retryAll();
 
     expect(phone.queue).toEqual([]);
   });

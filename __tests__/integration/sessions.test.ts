@@ -1,14 +1,8 @@
-import { addMower, logIn, mowYard, sendRequest, setUpMower } from './support/company';
+import { shiftDate } from '@utils/dates';
+
+import { addMower, logIn, sendRequest, setUpMower, setUpUnsentJob } from './support/company';
 import * as faults from './support/faults';
 import type { Phone } from './support/phone';
-
-async function setUpUnsentJob() {
-  const setup = await setUpMower();
-  setup.phone.goOffline();
-  await mowYard(setup.phone, setup.jobId);
-  await setup.phone.waitUntilIdle();
-  return setup;
-}
 
 function waitForSignOut({ runtime: { store } }: Phone) {
   return new Promise<void>(resolve =>
@@ -130,4 +124,29 @@ test('an admin who becomes a mower loses the yard list', async () => {
   await phone.sync();
 
   expect(phone.data.yards).toEqual({});
+});
+
+test("an admin who becomes a mower loses other mowers' jobs of every date", async () => {
+  const { company, phone } = await setUpMower();
+  const endpoint = `PATCH /team/${company.mower.user.id}`;
+  const date = shiftDate(company.today, 20);
+  await company.saveRoute({ yardIds: company.yardIds }, company.admin.user.id, date);
+  await sendRequest(endpoint, company.admin, { role: 'admin' });
+  await phone.sync();
+  await phone.engine.queries.getRoutesQuery({ from: date, to: date }).queryFn();
+
+  await sendRequest(endpoint, company.admin, { role: 'mower' });
+  await phone.sync();
+
+  expect(Object.keys(phone.data.jobs).sort()).toEqual([...company.jobIds].sort());
+});
+
+test('a sign-out holds after a restart when the keychain cannot delete the tokens', async () => {
+  const { phone } = await setUpUnsentJob();
+  phone.device.services.tokenStorage.clear = () => Promise.reject(new Error('Keychain error'));
+
+  await expect(phone.runtime.session.signOut()).rejects.toThrow();
+  await phone.restart();
+
+  expect(phone.state.session.status).toBe('signedOut');
 });

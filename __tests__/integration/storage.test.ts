@@ -59,6 +59,18 @@ describe('a pending photo whose file is gone', () => {
   });
 });
 
+test('a photo whose file is gone is not reported as lost when the server has it', async () => {
+  const { phone, jobId } = await setUpMower();
+  phone.intercept = faults.dropResponse;
+  const photoId = await phone.takePhoto(jobId, 'before');
+  await phone.waitUntilIdle();
+
+  await phone.device.services.files.remove(getPhotoPath(photoId));
+  await phone.reconnect();
+
+  expect(phone.queue).toEqual([]);
+});
+
 test('an offline launch with an expired access token shows the week', async () => {
   const { company, phone, jobId } = await setUpMower();
   const { refreshToken } = company.mower;
@@ -96,6 +108,17 @@ describe('a full disk', () => {
     expect(phone.queue).toEqual([]);
     expect(phone.hasPhotoFile(photoId)).toBe(false);
   });
+
+  test('does not keep a completion from the server', async () => {
+    const { company, phone, jobId } = await setUpMower();
+    phone.goOffline();
+    await mowYard(phone, jobId);
+
+    phone.device.settings.update({ isDiskFull: true });
+    await phone.reconnect();
+
+    expect((await company.fetchJob(jobId)).status).toBe('completed');
+  });
 });
 
 test('a batch of 220 yards is stored by one write', async () => {
@@ -110,13 +133,13 @@ test('a batch of 220 yards is stored by one write', async () => {
   expect(phone.queue).toHaveLength(220);
 });
 
-describe('a launch two weeks later', () => {
+describe('a launch after a sync two weeks later', () => {
   test('prunes sent jobs and their photos', async () => {
     const { phone, jobId } = await setUpMower();
     const [photoId] = await mowYard(phone, jobId);
     await phone.sync();
-    phone.goOffline();
-    phone.clockSkewMs = 14 * DAY_MS;
+    phone.intercept = faults.shiftServerTime(14 * DAY_MS);
+    await phone.sync();
 
     await phone.restart();
     await phone.waitUntilIdle();
@@ -129,7 +152,10 @@ describe('a launch two weeks later', () => {
     const { phone, jobId } = await setUpMower();
     phone.goOffline();
     const photoIds = await mowYard(phone, jobId);
-    phone.clockSkewMs = 14 * DAY_MS;
+    const shiftedServer = faults.shiftServerTime(14 * DAY_MS);
+    phone.intercept = (request, forward) =>
+      (request.endpoint.startsWith('GET') ? shiftedServer : faults.dropRequest)(request, forward);
+    await phone.sync();
 
     await phone.restart();
 

@@ -1,6 +1,7 @@
 import { shiftDate } from '@utils/dates';
 
 import { completeJob, sendRequest, setUpAdmin, setUpMower, startJob } from './support/company';
+import * as faults from './support/faults';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -62,4 +63,30 @@ test('a clock that moves back during a job gives a completion without negative m
   const csv = await company.fetchCsv(shiftDate(company.today, -1));
   expect(csv).toContain('completed');
   expect(csv).not.toMatch(/,'?-\d/);
+});
+
+test('an offline launch with a clock that is two weeks fast keeps the route', async () => {
+  const { company, phone } = await setUpMower();
+  phone.goOffline();
+  phone.clockSkewMs = 14 * DAY_MS;
+
+  await phone.restart();
+
+  expect(Object.keys(phone.data.jobs)).toHaveLength(company.jobIds.length);
+});
+
+test('a response that the app reads after an hour in the background does not set the clock back', async () => {
+  const { phone, jobId } = await setUpMower();
+  const { fault, answered, release } = faults.holdResponse();
+  phone.intercept = faults.onEndpoint('GET /auth/me', fault);
+  const sync = phone.sync();
+  await answered;
+
+  phone.clockSkewMs = HOUR_MS;
+  phone.goOffline();
+  release();
+  await sync;
+  await startJob(phone, jobId);
+
+  expect(Date.parse(phone.data.jobs[jobId].startedAt!)).toBeGreaterThan(Date.now() + HOUR_MS / 2);
 });

@@ -3,6 +3,7 @@ import type { Preferences } from '@store/preferencesSlice';
 import type { Session } from '@typings/api';
 
 import { ApiError } from './apiError';
+import { parseJson } from './json';
 import { createSerializer } from './serializer';
 
 interface AppRecords {
@@ -13,6 +14,7 @@ interface AppRecords {
 
 /** The records that belong to the phone rather than to a user. */
 export interface AppStorage {
+  /** Resolves to null when the record is absent or corrupt. */
   read<Key extends keyof AppRecords>(key: Key): Promise<AppRecords[Key] | null>;
   /** A null `value` removes the record. */
   write<Key extends keyof AppRecords>(key: Key, value: AppRecords[Key] | null): Promise<void>;
@@ -22,7 +24,7 @@ export function openAppStorage(storageService: StorageService): AppStorage {
   const store = storageService.openStore('app');
   const serialize = createSerializer();
   return {
-    read: async key => JSON.parse((await store.getItem(key)) ?? 'null'),
+    read: async key => parseJson(await store.getItem(key)),
     write: (key, value) =>
       serialize(() =>
         value === null ? store.removeItem(key) : store.setItem(key, JSON.stringify(value)),

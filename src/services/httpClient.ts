@@ -2,9 +2,9 @@ import axios, { isAxiosError } from 'axios';
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import type {
+  DeviceServices,
   FilePath,
   TransferResponse,
-  TransferService,
   UploadRequest,
 } from '@services/device/types';
 
@@ -14,9 +14,10 @@ import {
   createResponseError,
   isJsonObject,
   isSuccessStatus,
-  parseBody,
   requireJsonBody,
 } from './httpResponse';
+import { parseJson } from './json';
+import type { ServerClock } from './serverClock';
 
 export interface Timeouts {
   requestMs: number;
@@ -28,9 +29,8 @@ export const DEFAULT_TIMEOUTS: Timeouts = { requestMs: 20_000, transferMs: 180_0
 export interface HttpClientOptions {
   apiUrl: string;
   timeouts: Timeouts;
-  transfer: TransferService;
-  /** Receives the `Date` header of each JSON response, in epoch milliseconds. */
-  onServerTime: (serverTime: number) => void;
+  device: Pick<DeviceServices, 'files' | 'transfer'>;
+  serverClock: ServerClock;
   /** Absent for the client that signs in. */
   credentials?: Credentials;
 }
@@ -47,15 +47,19 @@ export interface VersionedResponse<T> {
   etag: string | undefined;
 }
 
+/** Extends the timeout of a large upload: three at this rate fill a link of 36 kbit/s. */
+const MIN_UPLOAD_BYTES_PER_MS = 1.5;
 const NO_CONTENT = 204;
 const NOT_MODIFIED = 304;
 const ANONYMOUS: Credentials = { authorize: send => send({}) };
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
-  const { apiUrl, timeouts, transfer, onServerTime, credentials = ANONYMOUS } = options;
+  const { apiUrl, timeouts, device, serverClock, credentials = ANONYMOUS } = options;
+  const { files, transfer } = device;
   const transport = axios.create();
 
   async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
+    const recordServerTime = serverClock.startMeasurement();
     const response = await transport.request(config).catch((error: unknown) => {
       throw isAxiosError(error) && error.response && !isSuccessStatus(error.response.status)
         ? createResponseError(error.response.status, error.response.data)
@@ -67,7 +71,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     }
     const serverTime = Date.parse(response.headers.date);
     if (isJsonObject(response.data) && !Number.isNaN(serverTime)) {
-      onServerTime(serverTime);
+      recordServerTime(serverTime);
     }
     return response;
   }
@@ -76,7 +80,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     const response = await pendingResponse.catch(() => {
       throw new ApiError('no_connection');
     });
-    const body = parseBody(response.body);
+    const body = parseJson(response.body);
     if (!isSuccessStatus(response.status)) {
       throw createResponseError(response.status, body);
     }
@@ -98,7 +102,10 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     }),
 
     async upload<T>(path: string, form: Pick<UploadRequest, 'file' | 'fields'>) {
-      const request = { ...form, url: apiUrl + path, timeoutMs: timeouts.transferMs };
+      const sizeBytes = (await files.getSize(form.file.path)) ?? 0;
+      const slowestDurationMs = Math.ceil(sizeBytes / MIN_UPLOAD_BYTES_PER_MS);
+      const timeoutMs = Math.max(timeouts.transferMs, slowestDurationMs);
+      const request = { ...form, url: apiUrl + path, timeoutMs };
       const body = await credentials.authorize(headers =>
         readTransfer(transfer.upload({ ...request, headers })),
       );

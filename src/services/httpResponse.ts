@@ -5,6 +5,8 @@ interface ErrorBody {
   fields?: Record<string, string> | null;
 }
 
+const CONTENT_TOO_LARGE = 413;
+
 export function isJsonObject(body: unknown): body is object {
   return typeof body === 'object' && body !== null;
 }
@@ -17,21 +19,15 @@ export function isSuccessStatus(status: number): boolean {
   return status >= 200 && status < 300;
 }
 
-/** Returns `text` unchanged when it is not JSON, as axios does. */
-export function parseBody(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return text;
-  }
-}
-
 /** The error for a failure status. A body without a code comes from a proxy, not from the API. */
 export function createResponseError(status: number, body: unknown): ApiError {
   if (isErrorBody(body)) {
     return new ApiError(body.code, status, body.fields ?? {});
   }
-  return new ApiError('unexpected_response', status);
+  return new ApiError(
+    status === CONTENT_TOO_LARGE ? 'request_too_large' : 'unexpected_response',
+    status,
+  );
 }
 
 /** A captive portal answers every request with an HTML 200, which must not pass as success. */

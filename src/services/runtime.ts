@@ -5,6 +5,7 @@ import { createI18n, resolveLanguage } from '@locales/i18n';
 import type { DeviceServices, Unsubscribe } from '@services/device/types';
 import { preferencesChanged } from '@store/preferencesSlice';
 import type { Preferences } from '@store/preferencesSlice';
+import { signedOut } from '@store/sessionSlice';
 import { createStore } from '@store/store';
 import type { AppStore } from '@store/store';
 import type { Language } from '@typings/api';
@@ -35,7 +36,8 @@ interface RuntimeOptions {
   timeouts?: Timeouts;
 }
 
-const RESTORE_RETRY_DELAY_MS = 2_000;
+export const RESTORE_RETRY_DELAY_MS = 2_000;
+export const MAX_RESTORE_ATTEMPTS = 5;
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -69,9 +71,7 @@ export function createRuntime({
   let cancelRestoreRetry: Unsubscribe | undefined;
 
   function createClient(credentials?: Credentials): HttpClient {
-    const { transfer } = device;
-    const onServerTime = serverClock.recordServerTime;
-    return createHttpClient({ apiUrl, timeouts, transfer, onServerTime, credentials });
+    return createHttpClient({ apiUrl, timeouts, device, serverClock, credentials });
   }
 
   async function applyPreferences(change: Partial<Preferences>): Promise<void> {
@@ -80,15 +80,21 @@ export function createRuntime({
     await i18n.changeLanguage(language === 'system' ? getSystemLanguage() : language);
   }
 
-  async function start(): Promise<void> {
+  /** A locked keychain or a failed read means neither "signed out" nor "empty queue". */
+  async function restore(attemptCount: number): Promise<void> {
     try {
       await applyPreferences((await appStorage.read('preferences')) ?? {});
       await serverClock.restoreOffset();
       await session.restore();
     } catch (error) {
-      // A locked keychain or a failed read means neither "signed out" nor "empty queue".
       device.crashReporter.captureError(error);
-      cancelRestoreRetry = device.clock.setTimer(start, RESTORE_RETRY_DELAY_MS);
+      if (attemptCount >= MAX_RESTORE_ATTEMPTS && device.appState.isActive()) {
+        // Nothing is deleted. A new sign-in replaces the tokens and opens the same queue.
+        store.dispatch(signedOut('session_expired'));
+      } else {
+        const retry = (): Promise<void> => restore(attemptCount + 1);
+        cancelRestoreRetry = device.clock.setTimer(retry, RESTORE_RETRY_DELAY_MS);
+      }
     }
   }
 
@@ -98,7 +104,7 @@ export function createRuntime({
     queryClient,
     session,
     store,
-    start,
+    start: () => restore(1),
 
     async stop() {
       cancelRestoreRetry?.();

@@ -97,9 +97,12 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     queryClient.clear();
     // Offline, the server's copy of the token expires by itself.
     revokeRefreshToken(anonymousApi, tokens.refreshToken).catch(() => undefined);
-    await device.tokenStorage.clear();
-    await appStorage.write('session', null);
-    await engine.clearCache();
+    // All three are attempted, so that one failure does not leave the account open on this phone.
+    await Promise.all([
+      appStorage.write('session', null),
+      device.tokenStorage.clear(),
+      engine.clearCache(),
+    ]);
   }
 
   return {

@@ -60,8 +60,14 @@ export async function addMower(admin: AuthSession, displayName: string) {
   return requestJson<AuthSession>('POST /auth/accept-invite', null, body);
 }
 
+/** A time zone in which it is about noon, so that the date does not change during a test. */
+function getNoonTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 /** A new organization whose mower has a route today with `yardCount` stops. */
-export async function createCompany({ yardCount = 3, timeZone = 'America/Chicago' } = {}) {
+export async function createCompany({ yardCount = 3, timeZone = getNoonTimeZone() } = {}) {
   const admin = await requestJson<AuthSession>('POST /auth/signup', null, {
     organizationName: 'Maple Ridge Lawn Care',
     displayName: 'Dana',
@@ -131,4 +137,13 @@ export async function completeJob(phone: Phone, jobId: string) {
 /** Resolves to the ids of the before and after photos. */
 export async function mowYard(phone: Phone, jobId: string) {
   return [await startJob(phone, jobId), await completeJob(phone, jobId)];
+}
+
+/** A mower's phone without signal, whose queue holds the four items of a finished job. */
+export async function setUpUnsentJob() {
+  const setup = await setUpMower();
+  setup.phone.goOffline();
+  await mowYard(setup.phone, setup.jobId);
+  await setup.phone.waitUntilIdle();
+  return setup;
 }

@@ -27,6 +27,21 @@ export function respondWith(status: number, code = 'internal_error'): Intercepto
   return async () => Response.json({ code, message: code }, { status });
 }
 
+/** A reverse proxy answers by itself, with a page instead of the API's error body. */
+export function respondWithHtml(status: number): Interceptor {
+  return async () => new Response(`<html>${status}</html>`, { status });
+}
+
+/** The server's `Date` header is `durationMs` ahead of the real time. */
+export function shiftServerTime(durationMs: number): Interceptor {
+  return async (_request, forward) => {
+    const response = await forward();
+    const headers = new Headers(response.headers);
+    headers.set('Date', new Date(Date.now() + durationMs).toUTCString());
+    return new Response(response.body, { status: response.status, headers });
+  };
+}
+
 /** Applies `fault` to the first `count` requests whose endpoint starts with `prefix`. */
 export function onEndpoint(prefix: string, fault: Interceptor, count = Infinity): Interceptor {
   let remainingCount = count;

@@ -23,7 +23,8 @@ export class Phone {
   readonly requests: string[] = [];
   intercept: Interceptor = deliver;
   clockSkewMs = 0;
-  /** These two apply from the next launch. */
+  /** These three apply from the next launch. */
+  isKeychainBroken = false;
   serverUrl = getApiUrl();
   timeouts: Timeouts | undefined;
   /** The app is killed right after this many more storage writes. */
@@ -91,6 +92,9 @@ export class Phone {
       return (status.isAlive ? this.intercept : dropRequest)(request, forward);
     });
     const device = createFakeDevice({ disk, fetch: connection.fetch, pushToken: createId() });
+    if (this.isKeychainBroken) {
+      device.services.tokenStorage.load = () => Promise.reject(new Error('Decryption failed'));
+    }
     const { clock, advanceTimers } = createManualClock(() => this.clockSkewMs);
     const runtime = createRuntime({
       device: { ...device.services, clock },
@@ -122,18 +126,29 @@ export class Phone {
 
   /** Resolves when no sync pass is running. It ends no backoff and starts no pass. */
   async waitUntilIdle() {
-    do {
+    await sleep(2);
+    await this.waitUntil(() => !this.state.sync.isSyncing);
+  }
+
+  /** Resolves when `condition` holds, also in the middle of a sync pass. */
+  async waitUntil(condition: () => boolean) {
+    while (!condition() && runningPhones.has(this)) {
       await sleep(2);
-    } while (this.state.sync.isSyncing && runningPhones.has(this));
+    }
   }
 
   sync() {
     return this.engine.syncNow();
   }
 
+  /** Unlike `advanceTimers`, it does not wait for the running sync pass. */
+  fireTimers(durationMs: number) {
+    this.process.advanceTimers(durationMs);
+  }
+
   async advanceTimers(durationMs: number) {
     await this.waitUntilIdle();
-    this.process.advanceTimers(durationMs);
+    this.fireTimers(durationMs);
     await this.waitUntilIdle();
   }
 

@@ -37,11 +37,11 @@ test('the next Start does not overtake a completion that waits for its photo', (
   expect(selectIds(queue, { sending: ['photo'] })).toEqual([]);
 });
 
-test('an item that waits for the connection keeps its turn', () => {
+test('later items wait for one that is delayed by the connection', () => {
   expect(selectIds(createQueue(skips), { delayed: ['first'] })).toEqual([]);
 });
 
-test('a refused item gives up its turn during its backoff', () => {
+test('later items overtake a refused one during its backoff', () => {
   expect(selectIds(createQueue(skips, ['first']), { delayed: ['first'] })).toEqual(['second']);
 });
 

@@ -13,7 +13,7 @@ import { useItemLabel } from './useItemLabel';
 
 type DiscardItemModalProps = {
   item: SyncItem;
-  /** Only a photo is given up, and the work that waited for it is sent. */
+  /** Only a photo is discarded, and the work that waited for it is sent. */
   isWithoutPhoto: boolean;
   onClose: () => void;
 };

@@ -12,6 +12,7 @@ import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useNow } from '@hooks/useNow';
 import { useAppSelector, useSyncEngine } from '@hooks/useRuntime';
+import { indexItems } from '@services/sync/rules/dependencies';
 import { isRefused } from '@services/sync/rules/retry';
 import { isBlocked } from '@services/sync/rules/sendOrder';
 
@@ -23,7 +24,8 @@ export function SyncScreen(): JSX.Element {
   const { formatTimeAgo } = useFormatters();
   const now = useNow();
   const { items, lostEdits, isOnline, lastSyncedAt } = useAppSelector(state => state.sync);
-  const sync = useAsyncAction(useSyncEngine().syncNow);
+  const sync = useAsyncAction(useSyncEngine().retryAll);
+  const itemIndex = indexItems(items);
   const isEmpty = items.length === 0 && lostEdits.length === 0;
   const overview = <SyncOverview items={items} lostEdits={lostEdits} isOnline={isOnline} />;
   const subtitle = lastSyncedAt
@@ -58,7 +60,7 @@ export function SyncScreen(): JSX.Element {
           header={overview}
           items={items.filter(item => !isRefused(item))}
           getKey={item => item.id}
-          renderItem={item => <WaitingItemRow item={item} isBlocked={isBlocked(item, items)} />}
+          renderItem={item => <WaitingItemRow item={item} isBlocked={isBlocked(item, itemIndex)} />}
           onRefresh={sync.run}
         />
       )}

@@ -16,16 +16,21 @@ export interface Refresh<Response> {
   fetch(): Promise<Response | null>;
   apply(draft: ServerData, response: Response): void;
   /** `isExact` is false when local changes were merged into the response. */
-  onStored?(result: { before: ServerData; after: ServerData; isExact: boolean }): void;
+  onStored?(
+    result: { before: ServerData; after: ServerData; isExact: boolean },
+    response: Response,
+  ): void;
 }
 
-/** The last known server data, in Redux and in storage. */
+/**
+ * The last known server data, in Redux and in storage. The server can supply it again, so a full
+ * disk fails no call: the data is shown, and the next change stores it.
+ */
 export interface Cache {
   /** Loads the stored data, without what is dated before `firstDate`. Load the queue first. */
-  load(firstDate: string): Promise<void>;
+  load(firstDate: string | null): Promise<void>;
   refresh<Response>(refresh: Refresh<Response>): Promise<void>;
   update(change: (data: ServerData) => ServerData): Promise<void>;
-  /** Rejects when storage fails. */
   acknowledge(acknowledgement: Acknowledgement): Promise<void>;
 }
 
@@ -42,11 +47,15 @@ function listRecords(data: ServerData, tableNames: (keyof ServerData)[]): Map<st
 }
 
 async function readServerData(storage: UserStorage): Promise<ServerData> {
-  const tables = TABLE_NAMES.map(async name => [
-    name,
-    await storage.readAll(`${CACHE_PREFIX}${name}/`),
-  ]);
-  return Object.fromEntries(await Promise.all(tables));
+  const records = Object.entries(await storage.readAll(CACHE_PREFIX));
+  const tables = TABLE_NAMES.map(name => {
+    const prefix = `${name}/`;
+    const entries = records
+      .filter(([key]) => key.startsWith(prefix))
+      .map(([key, record]) => [key.slice(prefix.length), record]);
+    return [name, Object.fromEntries(entries)];
+  });
+  return Object.fromEntries(tables);
 }
 
 export function createCache({ store, storage, getUser }: SyncContext): Cache {
@@ -60,28 +69,27 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
     const changedTables = TABLE_NAMES.filter(name => data[name] !== storedData[name]);
     const previous = listRecords(storedData, changedTables);
     const next = listRecords(data, changedTables);
-    await storage.write(
-      CACHE_PREFIX,
-      Object.fromEntries([...next].filter(([key, record]) => previous.get(key) !== record)),
-      [...previous.keys()].filter(key => !next.has(key)),
-    );
-    storedData = data;
-  }
-
-  /** For data that can be fetched again: a full disk must not hide it. */
-  function commitBestEffort(data: ServerData): Promise<void> {
-    return commit(data).catch(() => undefined);
+    try {
+      await storage.write(
+        CACHE_PREFIX,
+        Object.fromEntries([...next].filter(([key, record]) => previous.get(key) !== record)),
+        [...previous.keys()].filter(key => !next.has(key)),
+      );
+      storedData = data;
+    } catch {
+      // `storedData` is unchanged, so the next commit writes these records too.
+    }
   }
 
   return {
     async load(firstDate) {
       // Unlike the queue, an unreadable cache can be fetched again, so it does not stop the launch.
       storedData = await readServerData(storage).catch(() => EMPTY_SERVER_DATA);
-      await commitBestEffort(pruneServerData(storedData, store.getState().sync.items, firstDate));
+      const { items } = store.getState().sync;
+      await commit(firstDate === null ? storedData : pruneServerData(storedData, items, firstDate));
     },
 
-    update: change =>
-      storage.runExclusive(() => commitBestEffort(change(store.getState().serverData))),
+    update: change => storage.runExclusive(() => commit(change(store.getState().serverData))),
 
     async refresh({ fetch, apply, onStored }) {
       const laterWrites: Acknowledgement[] = [];
@@ -100,8 +108,9 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
             laterWrites.forEach(write => applyAcknowledgement(draft, write, getUser()));
           });
           const after = replaceEqualDeep(before, merged);
-          await commitBestEffort(after);
-          onStored?.({ before, after, isExact: laterWrites.length + sync.items.length === 0 });
+          await commit(after);
+          const isExact = laterWrites.length + sync.items.length === 0;
+          onStored?.({ before, after, isExact }, response);
         });
       } finally {
         openRefreshes.delete(laterWrites);

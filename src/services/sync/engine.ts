@@ -5,28 +5,25 @@ import { getErrorCode } from '@services/apiError';
 import { getPhotoPath } from '@services/device/paths';
 import type { PushMessage, Unsubscribe } from '@services/device/types';
 import type { HttpClient } from '@services/httpClient';
-import { syncStateChanged } from '@store/syncSlice';
-import type { SyncState } from '@store/syncSlice';
 import type { DateRange, Session } from '@typings/api';
 
 import { createBackoff } from './backoff';
 import { createCache } from './cache';
 import type { SyncContext } from './context';
 import { createDeviceRegistration } from './deviceRegistration';
-import { drainQueue } from './drainQueue';
 import { createPhotoCache } from './photoCache';
 import type { PhotoCache } from './photoCache';
 import { pullServerData } from './pull';
 import { createQueries } from './queries';
 import type { Queries } from './queries';
 import { createQueue } from './queue';
+import { createQueueSender } from './queueSender';
 import { createRouteNotifier } from './routeNotifier';
-import { discardItem, retryItem, retryWithoutPhoto } from './rules/discard';
+import { discardItem, retryFailedItems, retryItem, retryWithoutPhoto } from './rules/discard';
 import { getPrefetchRange } from './rules/retention';
-import { toTimestamp } from './rules/timestamps';
 import { createSyncLoop } from './syncLoop';
+import { createSyncStatus } from './syncStatus';
 import type { SyncItem } from './types';
-import { CACHE_PREFIX } from './userStorage';
 import { createWrites } from './writes';
 import type { Writes } from './writes';
 
@@ -40,6 +37,8 @@ export interface SyncEngine {
   start(): Promise<void>;
   /** Ends every backoff and resolves after a full pass. Never rejects. */
   syncNow(): Promise<void>;
+  /** Like `syncNow`, but also sends the items that have used all their attempts. */
+  retryAll(): Promise<void>;
   retry(item: SyncItem): Promise<void>;
   retryWithoutPhoto(item: SyncItem): Promise<void>;
   discard(item: SyncItem): Promise<void>;
@@ -55,8 +54,6 @@ export interface EngineOptions {
   onSession: (session: Session) => Promise<void>;
 }
 
-const STATUS_PREFIX = `${CACHE_PREFIX}status/`;
-
 export function createSyncEngine(context: SyncContext, options: EngineOptions): SyncEngine {
   const { device, queryClient, storage, store, getUser, getToday } = context;
   const queue = createQueue(context);
@@ -65,50 +62,65 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
   const notifier = createRouteNotifier(context, options.i18n);
   const queries = createQueries(context, cache, notifier.addChangedDates);
   const registerDevice = createDeviceRegistration(context);
-  const loop = createSyncLoop(device, runPass);
-  const backoff = createBackoff(device.clock, loop.requestSync);
+  const loop = createSyncLoop(device, { runPass, pull });
+  const { isStopped } = loop;
+  const status = createSyncStatus(context, isStopped);
+  const backoff = createBackoff(device.clock, requestSync);
+  const sender = createQueueSender(context, {
+    backoff,
+    cache,
+    photoCache,
+    queue,
+    isStopped,
+    onAcknowledged: () => (areJobQueriesStale = true),
+  });
+  let areJobQueriesStale = false;
   let subscriptions: Unsubscribe[] = [];
 
   const getRange = (): DateRange => getPrefetchRange(getToday(), getUser().role);
 
-  function setStatus(status: Partial<SyncState>): void {
-    if (!loop.isStopped()) {
-      store.dispatch(syncStateChanged(status));
-    }
-  }
-
   async function pull(): Promise<void> {
-    await pullServerData(context, { cache, queries, onSession: options.onSession });
-    const lastSyncedAt = toTimestamp(device.clock.now());
-    setStatus({ lastSyncedAt, isOnline: true });
-    // The next pass repeats these, so a failure needs no handling.
-    await Promise.allSettled([
-      storage.runExclusive(() => storage.write(STATUS_PREFIX, { lastSyncedAt })),
-      registerDevice(resolveLanguage(options.i18n.language)),
-    ]);
+    try {
+      await pullServerData(context, { cache, queries, onSession: options.onSession });
+    } catch (error) {
+      status.update({ isOnline: getErrorCode(error) !== 'no_connection' });
+      return;
+    }
+    // A weak signal can return without any network event.
+    if (!store.getState().sync.isOnline && backoff.getDelayedIds().size > 0) {
+      void syncNow();
+    }
+    await status.recordPull(getRange().from);
+    // The next pull repeats a failed registration.
+    await registerDevice(resolveLanguage(options.i18n.language)).catch(() => undefined);
     void photoCache.prefetchPreviousVisits();
   }
 
   async function runPass(): Promise<void> {
-    setStatus({ isSyncing: true });
+    status.update({ isSyncing: true });
     try {
-      const hadItems = queue.getItems().length > 0;
-      await drainQueue(context, { backoff, cache, photoCache, queue, isStopped: loop.isStopped });
-      if (loop.isStopped()) {
-        return;
+      await sender.drainQueue();
+      if (!isStopped()) {
+        await pull();
       }
-      await pull().catch(error => setStatus({ isOnline: getErrorCode(error) !== 'no_connection' }));
-      if (hadItems) {
+      if (areJobQueriesStale) {
+        areJobQueriesStale = false;
         void queryClient.invalidateQueries({ queryKey: ['jobs'] });
       }
     } finally {
-      setStatus({ isSyncing: false });
+      status.update({ isSyncing: false });
     }
+  }
+
+  function requestSync(): Promise<void> {
+    // Sending starts at once, because the running pass may be in a slow upload or pull.
+    void sender.drainQueue();
+    return loop.requestPass();
   }
 
   function syncNow(): Promise<void> {
     backoff.reset();
-    return loop.requestSync();
+    return requestSync();
   }
 
   async function updateQueue(change: (items: SyncItem[]) => SyncItem[]): Promise<void> {
@@ -125,7 +137,7 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
   }
 
   function handleNetworkChange(isOnline: boolean): void {
-    setStatus({ isOnline });
+    status.update({ isOnline });
     if (isOnline) {
       void syncNow();
     }
@@ -139,23 +151,25 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
 
     writes: createWrites(device.clock, async createItems => {
       await queue.enqueue(createItems);
-      void loop.requestSync();
+      void requestSync();
     }),
 
     async start() {
       await queue.load();
-      await cache.load(getRange().from);
-      const { lastSyncedAt = null } = await storage.readAll<string>(STATUS_PREFIX);
-      setStatus({ lastSyncedAt, isOnline: device.network.isOnline() });
+      // The last pull dates the pruning, because the phone's clock may be wrong at launch.
+      await cache.load(await status.load());
       photoCache.prune().catch(error => device.crashReporter.captureError(error));
       subscriptions = [
         device.network.onChange(handleNetworkChange),
         device.appState.onChange(isActive => isActive && syncNow()),
         device.push.onMessage(handlePush),
       ];
-      void loop.requestSync();
+      void requestSync();
     },
 
+    async retryAll() {
+      await queue.update(retryFailedItems).finally(syncNow);
+    },
     retry: item => updateQueue(items => retryItem(items, item.id)),
     retryWithoutPhoto: item => updateQueue(items => retryWithoutPhoto(items, item.id)),
     async discard(item) {

@@ -12,7 +12,8 @@ import { isInRange } from './rules/serverData';
 export interface PhotoCache {
   /** The path of a local copy. Downloads one when the phone has none. */
   loadPhoto(photoId: string, size: PhotoSize): Promise<FilePath>;
-  adoptUploadedPhoto(photoId: string): Promise<void>;
+  /** Moves an acknowledged photo from the unsent photos into the cache. */
+  moveUploadedPhoto(photoId: string): Promise<void>;
   /** Downloads the previous visit's photo for the user's jobs of today and tomorrow. Never rejects. */
   prefetchPreviousVisits(): Promise<void>;
   /** Removes the photos that no cached job refers to. */
@@ -61,7 +62,7 @@ export function createPhotoCache(context: SyncContext): PhotoCache {
   return {
     loadPhoto,
 
-    async adoptUploadedPhoto(photoId) {
+    async moveUploadedPhoto(photoId) {
       const source = getPhotoPath(photoId);
       await files.move(source, getCachePath(photoId, 'full')).catch(() => files.remove(source));
     },

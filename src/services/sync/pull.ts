@@ -37,7 +37,7 @@ export async function pullServerData(
   const { http, queryClient, store, getUser } = context;
   await onSession(await fetchSession(http.api));
   if (getUser().role === 'mower' && store.getState().serverData.lists.areYardsLoaded) {
-    await cache.update(removeAdminData);
+    await cache.update(data => removeAdminData(data, getUser().id));
   }
   await Promise.all(listQueries(context, queries).map(query => queryClient.fetchQuery(query)));
 

@@ -29,7 +29,7 @@ export interface Queries {
 
 interface VersionedRefresh<Body> extends Pick<Refresh<Body>, 'apply' | 'onStored'> {
   fetch(etag: string | undefined): Promise<VersionedResponse<Body> | null>;
-  /** The tables that the response fills. The ETag is void once anything else changes them. */
+  /** The tables that the response fills. The ETag is invalid once anything else changes them. */
   tableNames: (keyof ServerData)[];
 }
 
@@ -45,29 +45,25 @@ export function createQueries(
   }
 
   function createVersionedQuery<Body>(key: string[], refresh: VersionedRefresh<Body>): CacheQuery {
-    let sentEtag: string | undefined;
-    let receivedEtag: string | undefined;
-
     function getValidEtag(data: ServerData): string | undefined {
       const version = versions.get(key.join());
-      const isIntact = refresh.tableNames.every(name => version?.data[name] === data[name]);
-      return isIntact ? version?.etag : undefined;
+      const isUnchanged = refresh.tableNames.every(name => version?.data[name] === data[name]);
+      return isUnchanged ? version?.etag : undefined;
     }
 
     return createQuery(key, {
       async fetch() {
-        sentEtag = getValidEtag(store.getState().serverData);
+        const sentEtag = getValidEtag(store.getState().serverData);
         const response = await refresh.fetch(sentEtag);
-        receivedEtag = response?.etag;
-        return response?.data ?? null;
+        return response && { ...response, sentEtag };
       },
-      apply: refresh.apply,
-      onStored(result) {
+      apply: (draft, { data }) => refresh.apply(draft, data),
+      onStored(result, { data, etag, sentEtag }) {
         // The answer to an ETag may be partial, so it relies on the tables that the ETag describes.
-        const isBaseIntact = sentEtag === undefined || sentEtag === getValidEtag(result.before);
-        const etag = result.isExact && isBaseIntact ? receivedEtag : undefined;
-        versions.set(key.join(), { etag, data: result.after });
-        refresh.onStored?.(result);
+        const isBaseUnchanged = sentEtag === undefined || sentEtag === getValidEtag(result.before);
+        const isEtagValid = result.isExact && isBaseUnchanged;
+        versions.set(key.join(), { etag: isEtagValid ? etag : undefined, data: result.after });
+        refresh.onStored?.(result, data);
       },
     });
   }

@@ -17,6 +17,8 @@ export interface Queue {
   /** Appends, all or none, the writes that `createWrites` derives from the displayed data. */
   enqueue(createWrites: (displayed: ServerData) => Write[]): Promise<void>;
   update(change: (items: SyncItem[]) => SyncItem[]): Promise<void>;
+  /** Lets the items that were enqueued since the last `update` replace refused ones. */
+  replaceRefusedItems(): Promise<void>;
   addLostEdit(item: SyncItem): Promise<void>;
   dismissLostEdit(itemId: string): Promise<void>;
 }
@@ -36,7 +38,8 @@ export function createQueue({ store, storage, device }: SyncContext): Queue {
       const previousItems = store.getState().sync[name];
       const items = change(previousItems);
       const ids = new Set(items.map(item => item.id));
-      const changedItems = items.filter(item => !previousItems.includes(item));
+      const storedItems = new Set(previousItems);
+      const changedItems = items.filter(item => !storedItems.has(item));
       await storage.write(
         PREFIXES[name],
         Object.fromEntries(changedItems.map(item => [item.id, item])),
@@ -75,6 +78,7 @@ export function createQueue({ store, storage, device }: SyncContext): Queue {
         return appendWrites(items, createWrites(displayed), displayed);
       }),
     update: change => updateList('items', items => replaceRefusedItems(change(items))),
+    replaceRefusedItems: () => updateList('items', replaceRefusedItems),
     addLostEdit: item =>
       updateList('lostEdits', edits => [...edits.filter(edit => edit.id !== item.id), item]),
     dismissLostEdit: itemId =>

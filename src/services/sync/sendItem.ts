@@ -1,6 +1,13 @@
 import { ApiError } from '@services/apiError';
 import { getPhotoPath } from '@services/device/paths';
-import { putIssue, putJob, putNote, putResolution, putVerification } from '@services/job.service';
+import {
+  fetchJob,
+  putIssue,
+  putJob,
+  putNote,
+  putResolution,
+  putVerification,
+} from '@services/job.service';
 import { uploadPhoto } from '@services/photo.service';
 import { putRoute } from '@services/route.service';
 import { putYard } from '@services/yard.service';
@@ -13,9 +20,9 @@ async function sendPhoto(context: SyncContext, photoId: string, fields: PhotoWri
   if (await context.device.files.getSize(getPhotoPath(photoId))) {
     return uploadPhoto(context.http, photoId, fields);
   }
-  // The app can stop between releasing an acknowledged file and removing its queue item.
-  const storedPhotos = context.store.getState().serverData.jobs[fields.jobId]?.photos ?? [];
-  if (!storedPhotos.some(photo => photo.id === photoId)) {
+  // The app can stop between moving an acknowledged file and removing its queue item.
+  const job = await fetchJob(context.http.api, fields.jobId);
+  if (!job.photos.some(photo => photo.id === photoId)) {
     throw new ApiError('photo_file_missing');
   }
 }

@@ -4,46 +4,59 @@ export const POLL_INTERVAL_MS = 60_000;
 
 export interface SyncLoop {
   /** Resolves after a pass that began after this call. Never rejects. */
-  requestSync(): Promise<void>;
+  requestPass(): Promise<void>;
   isStopped(): boolean;
   stop(): void;
+}
+
+interface SyncTasks {
+  runPass(): Promise<void>;
+  /** Runs instead of a polled pass while an earlier pass is still uploading. Must not reject. */
+  pull(): Promise<void>;
 }
 
 /** Runs `runPass` on request and every 60 s while the app is active, never twice at once. */
 export function createSyncLoop(
   { appState, clock, crashReporter }: DeviceServices,
-  runPass: () => Promise<void>,
+  { runPass, pull }: SyncTasks,
 ): SyncLoop {
   let lastPass = Promise.resolve();
   let waitingPass: Promise<void> | null = null;
   let cancelPoll: Unsubscribe | undefined;
+  let isPassRunning = false;
   let isStopped = false;
 
+  function schedulePoll(): void {
+    cancelPoll?.();
+    cancelPoll = clock.setTimer(poll, POLL_INTERVAL_MS);
+  }
+
   function poll(): void {
+    schedulePoll();
     if (appState.isActive()) {
-      void requestSync();
+      void (isPassRunning ? pull() : requestPass());
     }
   }
 
   async function startPass(): Promise<void> {
     waitingPass = null;
-    cancelPoll?.();
-    if (!isStopped) {
-      await runPass().catch(error => crashReporter.captureError(error));
+    if (isStopped) {
+      return;
     }
-    if (!isStopped) {
-      cancelPoll = clock.setTimer(poll, POLL_INTERVAL_MS);
-    }
+    schedulePoll();
+    isPassRunning = true;
+    await runPass().catch(error => crashReporter.captureError(error));
+    isPassRunning = false;
   }
 
-  function requestSync(): Promise<void> {
+  function requestPass(): Promise<void> {
     waitingPass ??= lastPass.then(startPass);
     lastPass = waitingPass;
     return waitingPass;
   }
 
   return {
-    requestSync,
+    requestPass,
     isStopped: () => isStopped,
     stop() {
       isStopped = true;

@@ -1,5 +1,6 @@
 import { ApiError } from '@services/apiError';
 import type { KeyValueStore, StorageService } from '@services/device/types';
+import { parseJson } from '@services/json';
 import { createSerializer } from '@services/serializer';
 
 /** Raise it when a cached shape changes. Only the cache is dropped: the queue must stay readable. */
@@ -12,7 +13,7 @@ export const CACHE_PREFIX = 'cache/';
 
 /** One user's JSON records. */
 export interface UserStorage {
-  /** The records whose key starts with `prefix`, by the rest of their key. */
+  /** The records whose key starts with `prefix`, by the rest of their key. Skips corrupt ones. */
   readAll<T>(prefix: string): Promise<Record<string, T>>;
   /** Stores `records` in one transaction, then removes `removedKeys`. */
   write(prefix: string, records: Record<string, unknown>, removedKeys?: string[]): Promise<void>;
@@ -32,12 +33,13 @@ function createUserStorage(store: KeyValueStore): UserStorage {
   let isClosed = false;
 
   return {
-    async readAll(prefix) {
+    async readAll<T>(prefix: string) {
       const values = await store.getMany(await listKeys(store, prefix));
       return Object.fromEntries(
-        Object.entries(values).flatMap(([key, value]) =>
-          value === null ? [] : [[key.slice(prefix.length), JSON.parse(value)]],
-        ),
+        Object.entries(values).flatMap(([key, value]) => {
+          const record = parseJson<T>(value);
+          return record === null ? [] : [[key.slice(prefix.length), record]];
+        }),
       );
     },
 

@@ -42,6 +42,8 @@ export interface Writes {
   addNote(jobId: string, text: string): Promise<void>;
   reportIssue(issue: IssueDraft): Promise<void>;
   verifyJob(jobId: string): Promise<void>;
+  /** Stores all of the verifications and `yards`, or none. */
+  verifyJobs(jobIds: string[], yards?: YardDraft[]): Promise<void>;
   resolveIssue(jobId: string, issueId: string): Promise<void>;
 }
 
@@ -51,11 +53,22 @@ function createPhotoWrite({ id, jobId, kind, takenAt }: PhotoDraft): Write {
   return { entity: 'photo', entityId: id, payload: { jobId, kind, takenAt } };
 }
 
+function createVerificationWrite(jobId: string): Write {
+  return { entity: 'verification', entityId: jobId, payload: { jobId } };
+}
+
 export function createWrites(clock: Clock, enqueue: Enqueue): Writes {
   function saveRoutes(routes: RouteDraft[], yards: YardDraft[] = []): Promise<void> {
     return enqueue(data => [
       ...yards.map(yard => createYardWrite(yard, data, clock.now())),
       ...createRouteWrites(routes, data, clock.now()),
+    ]);
+  }
+
+  function verifyJobs(jobIds: string[], yards: YardDraft[] = []): Promise<void> {
+    return enqueue(data => [
+      ...yards.map(yard => createYardWrite(yard, data, clock.now())),
+      ...jobIds.map(createVerificationWrite),
     ]);
   }
 
@@ -99,8 +112,8 @@ export function createWrites(clock: Clock, enqueue: Enqueue): Writes {
       ]);
     },
 
-    verifyJob: jobId =>
-      enqueue(() => [{ entity: 'verification', entityId: jobId, payload: { jobId } }]),
+    verifyJob: jobId => verifyJobs([jobId]),
+    verifyJobs,
     resolveIssue: (jobId, issueId) =>
       enqueue(() => [{ entity: 'resolution', entityId: issueId, payload: { jobId } }]),
   };

@@ -1,6 +1,7 @@
 import type { Job, User } from '@typings/api';
 
-import type { Acknowledgement, ServerData } from '../types';
+import type { Acknowledgement, ServerData, SyncItem } from '../types';
+import { findNewerWrite } from './dependencies';
 import { applyItem } from './overlay';
 import { storeJobInRoute, storeRoute } from './serverData';
 
@@ -30,7 +31,14 @@ export function applyAcknowledgement(
 }
 
 /** Whether the server answered 200 but kept someone else's change instead of this write. */
-export function isLostEdit({ item, yard, route, job }: Acknowledgement): boolean {
+export function isLostEdit(
+  { item, yard, route, job }: Acknowledgement,
+  queue: SyncItem[],
+): boolean {
+  // A newer write carries this one's changes, so its own acknowledgement decides.
+  if (findNewerWrite(item, queue)) {
+    return false;
+  }
   if (item.entity === 'job') {
     return job !== undefined && job.status !== item.payload.status;
   }

@@ -15,12 +15,12 @@ export function getWriteJobId(write: Write): string | null {
   }
 }
 
-export function isSameRecord(first: Write, second: Write): boolean {
+function isSameRecord(first: Write, second: Write): boolean {
   return first.entity === second.entity && first.entityId === second.entityId;
 }
 
 /** Whether `source` removes a yard that `destination` lists, as in a move between routes. */
-export function isMoveBetween(source: Write, destination: Write): boolean {
+function isMoveBetween(source: Write, destination: Write): boolean {
   return (
     source.entity === 'route' &&
     destination.entity === 'route' &&
@@ -59,6 +59,11 @@ function mustFollow(write: Write, earlier: Write): boolean {
   }
 }
 
+/** The first item after `item` that writes the same record. */
+export function findNewerWrite(item: SyncItem, queue: SyncItem[]): SyncItem | undefined {
+  return queue.find(each => each.sequence > item.sequence && isSameRecord(each, item));
+}
+
 /** The ids of the items in `queue` that the server must have before it gets `write`. */
 export function findDependencies(write: Write, queue: SyncItem[], server: ServerData): string[] {
   return queue
@@ -71,13 +76,19 @@ export function findDependencies(write: Write, queue: SyncItem[], server: Server
     .map(earlier => earlier.id);
 }
 
+export type ItemIndex = ReadonlyMap<string, SyncItem>;
+
+export function indexItems(queue: SyncItem[]): ItemIndex {
+  return new Map(queue.map(item => [item.id, item]));
+}
+
 /** The queued items that `item` waits for, directly or through other items. */
-export function findAllDependencies(item: SyncItem, queue: SyncItem[]): SyncItem[] {
+export function findAllDependencies(item: SyncItem, index: ItemIndex): SyncItem[] {
   const ids = new Set(item.dependsOn);
   const dependencies: SyncItem[] = [];
   // A Set's iterator also visits the ids that are added during the loop.
   for (const id of ids) {
-    const dependency = queue.find(candidate => candidate.id === id);
+    const dependency = index.get(id);
     if (dependency) {
       dependencies.push(dependency);
       dependency.dependsOn.forEach(nextId => ids.add(nextId));

@@ -1,4 +1,5 @@
 import type { SyncItem } from '../types';
+import { hasFailed } from './retry';
 
 const MISSING_PHOTO_CODES = ['before_photo_required', 'after_photo_required'];
 
@@ -37,6 +38,10 @@ export function discardItem(queue: SyncItem[], discarded: SyncItem): SyncItem[] 
 
 export function retryItem(queue: SyncItem[], itemId: string): SyncItem[] {
   return queue.map(item => (item.id === itemId ? resetAttempts(item) : item));
+}
+
+export function retryFailedItems(queue: SyncItem[]): SyncItem[] {
+  return queue.map(item => (hasFailed(item) ? resetAttempts(item) : item));
 }
 
 /** Retries a job write that was refused for lack of a photo. The server stores and flags it. */

@@ -1,5 +1,5 @@
 import type { SyncItem } from '../types';
-import { findAllDependencies, isSameRecord } from './dependencies';
+import { findAllDependencies, findNewerWrite, indexItems } from './dependencies';
 import { isRefused } from './retry';
 
 function mergeIds(newerIds: string[], refusedIds: string[], revertedIds: string[]): string[] {
@@ -23,7 +23,7 @@ function mergeItems(refused: SyncItem, newer: SyncItem): SyncItem {
 
 function replaceItem(queue: SyncItem[], refused: SyncItem, newer: SyncItem): SyncItem[] {
   const replacement = mergeItems(refused, newer);
-  const precedingItems = findAllDependencies(replacement, queue);
+  const precedingItems = findAllDependencies(replacement, indexItems(queue));
   return queue
     .filter(item => item !== refused)
     .map(item => {
@@ -39,9 +39,7 @@ function replaceItem(queue: SyncItem[], refused: SyncItem, newer: SyncItem): Syn
 /** Replaces each refused write of a job, route or yard with the next write of that record. */
 export function replaceRefusedItems(queue: SyncItem[]): SyncItem[] {
   for (const refused of queue.filter(isRefused)) {
-    const newer = queue.find(
-      item => item.sequence > refused.sequence && isSameRecord(item, refused),
-    );
+    const newer = findNewerWrite(refused, queue);
     if (newer) {
       return replaceRefusedItems(replaceItem(queue, refused, newer));
     }

@@ -68,7 +68,17 @@ export function pruneServerData(
   });
 }
 
-/** A former admin no longer refreshes these lists, so they would show outdated gate codes. */
-export function removeAdminData(data: ServerData): ServerData {
-  return { ...data, yards: {}, lists: { routeDates: data.lists.routeDates } };
+/** A former admin may no longer see the yard list or other mowers' routes, which hold gate codes. */
+export function removeAdminData(data: ServerData, userId: string): ServerData {
+  const keepOwnRecords = <T extends { mowerId: string }>(
+    table: Record<string, T>,
+  ): Record<string, T> =>
+    Object.fromEntries(Object.entries(table).filter(([, record]) => record.mowerId === userId));
+  return {
+    yards: {},
+    routes: keepOwnRecords(data.routes),
+    jobs: keepOwnRecords(data.jobs),
+    jobEvents: {},
+    lists: { routeDates: data.lists.routeDates },
+  };
 }

@@ -6,21 +6,23 @@ export const MAX_ATTEMPTS = 10;
 const MIN_BACKOFF_MS = 5_000;
 const MAX_BACKOFF_MS = 300_000;
 const TRANSIENT_STATUSES = [401, 408, 429, 502, 503, 504];
+const TRANSIENT_CODES = ['no_connection', 'session_expired', 'storage_failed', 'user_deactivated'];
 
 /** The delay after the `failureCount`th consecutive failure: 5 s, doubling up to 5 min. */
 export function getBackoffMs(failureCount: number): number {
   return Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
 }
 
-/** Whether `error` is about the item itself, not about the connection or the session. */
-export function isRefusal(error: unknown): error is ApiError {
-  if (!(error instanceof ApiError) || error.code === 'user_deactivated') {
-    return false;
+/**
+ * Whether `error` is about the item itself, not about the connection, the session or the disk.
+ * An unexpected error counts, so that it is shown and does not delay later items forever.
+ */
+export function isRefusal(error: unknown): boolean {
+  if (!(error instanceof ApiError)) {
+    return true;
   }
-  if (error.status === null) {
-    return error.code === 'photo_file_missing';
-  }
-  return !TRANSIENT_STATUSES.includes(error.status);
+  const hasTransientStatus = error.status !== null && TRANSIENT_STATUSES.includes(error.status);
+  return !hasTransientStatus && !TRANSIENT_CODES.includes(error.code);
 }
 
 export function recordRefusal(item: SyncItem, errorCode: string): SyncItem {

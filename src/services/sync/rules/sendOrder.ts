@@ -1,5 +1,6 @@
 import type { SyncItem } from '../types';
-import { findAllDependencies } from './dependencies';
+import { findAllDependencies, indexItems } from './dependencies';
+import type { ItemIndex } from './dependencies';
 import { hasFailed, isRefused } from './retry';
 
 export const MAX_PARALLEL_PHOTOS = 3;
@@ -10,36 +11,44 @@ export interface SendState {
   delayedIds: ReadonlySet<string>;
 }
 
-export function isBlocked(item: SyncItem, queue: SyncItem[]): boolean {
-  return findAllDependencies(item, queue).some(isRefused);
+export function isBlocked(item: SyncItem, index: ItemIndex): boolean {
+  return findAllDependencies(item, index).some(isRefused);
 }
 
 /**
  * The items to start now. Photos go three at a time and all other items one at a time, each kind
- * in order. An item that waits for the connection keeps its turn. A refused item, and whatever
- * depends on it, gives its turn up.
+ * in order. Later items wait for one that lacks only the connection or a dependency, but overtake
+ * a refused item and its dependents.
  */
 export function selectItemsToSend(queue: SyncItem[], state: SendState): SyncItem[] {
+  const index = indexItems(queue);
   const isSending = (item: SyncItem): boolean => state.sendingIds.has(item.id);
   const isDelayed = (item: SyncItem): boolean => state.delayedIds.has(item.id);
 
-  function canHoldTurn(item: SyncItem): boolean {
-    const isSetAside = hasFailed(item) || (isRefused(item) && isDelayed(item));
-    return !isSending(item) && !isSetAside && !isBlocked(item, queue);
+  function canBeOvertaken(item: SyncItem): boolean {
+    if (hasFailed(item) || (isRefused(item) && isDelayed(item))) {
+      return true;
+    }
+    // A replacement can make an item depend on a later one, which then has to go first.
+    return findAllDependencies(item, index).some(
+      dependency => isRefused(dependency) || dependency.sequence > item.sequence,
+    );
   }
 
-  function selectTurns(items: SyncItem[], limit: number): SyncItem[] {
-    const freeTurnCount = limit - items.filter(isSending).length;
-    return items.filter(canHoldTurn).slice(0, freeTurnCount);
+  function selectNextItems(items: SyncItem[], maxParallelCount: number): SyncItem[] {
+    const freeCount = maxParallelCount - items.filter(isSending).length;
+    const nextItems: SyncItem[] = [];
+    for (const item of items) {
+      if (nextItems.length < freeCount && !isSending(item) && !canBeOvertaken(item)) {
+        nextItems.push(item);
+      }
+    }
+    return nextItems;
   }
 
-  // A replacement can make an item depend on a later one, which then has to go first.
-  const orderedItems = queue.filter(item =>
-    findAllDependencies(item, queue).every(dependency => dependency.sequence < item.sequence),
-  );
-  const photos = orderedItems.filter(item => item.entity === 'photo');
-  const records = orderedItems.filter(item => item.entity !== 'photo');
-  return [...selectTurns(photos, MAX_PARALLEL_PHOTOS), ...selectTurns(records, 1)].filter(
-    item => !isDelayed(item) && findAllDependencies(item, queue).length === 0,
+  const photos = queue.filter(item => item.entity === 'photo');
+  const records = queue.filter(item => item.entity !== 'photo');
+  return [...selectNextItems(photos, MAX_PARALLEL_PHOTOS), ...selectNextItems(records, 1)].filter(
+    item => !isDelayed(item) && !item.dependsOn.some(id => index.has(id)),
   );
 }

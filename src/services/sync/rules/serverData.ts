@@ -16,7 +16,7 @@ export function isInRange(date: string, { from, to }: DateRange): boolean {
   return date >= from && date <= to;
 }
 
-export function removeRoute(data: ServerData, routeId: string): void {
+function removeRoute(data: ServerData, routeId: string): void {
   data.routes[routeId]?.jobIds.forEach(jobId => delete data.jobs[jobId]);
   delete data.routes[routeId];
 }

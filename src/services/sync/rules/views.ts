@@ -1,4 +1,5 @@
 import type { DateRange, Job, Route } from '@typings/api';
+import { compareDates, compareNames } from '@utils/compare';
 import { listDates } from '@utils/dates';
 import { hasReviewReason, REVIEW_REASONS } from '@utils/reviewReasons';
 
@@ -21,7 +22,7 @@ function findJobs(data: ServerData, jobIds: string[]): Job[] {
 export function listRoutes(data: ServerData, range: DateRange): Route[] {
   return Object.values(data.routes)
     .filter(route => isInRange(route.date, range))
-    .sort((a, b) => a.date.localeCompare(b.date) || a.mowerName.localeCompare(b.mowerName))
+    .sort((a, b) => compareDates(a.date, b.date) || compareNames(a.mowerName, b.mowerName))
     .map(({ jobIds, ...route }) => ({ ...route, jobs: findJobs(data, jobIds) }));
 }
 
