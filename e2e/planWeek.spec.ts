@@ -8,6 +8,7 @@ import {
   getStopNames,
   openNextWeekPlan,
 } from './support/planningSteps';
+import { listYards } from './support/yardSteps';
 
 test('three taps plan a week of 220 yards with mixed intervals, and a second run adds nothing', async ({
   company,
@@ -125,4 +126,25 @@ test('Undo removes the planned jobs and keeps those that were there', async ({
   await phone.tap('Undo');
 
   await expect.poll(() => getStopNames(company, mower, date)).toEqual([existingJob.yard.name]);
+});
+
+test('deactivating a mower offers to hand over their regular yards', async ({
+  company,
+  openPhone,
+}) => {
+  const [formerMower, tasha] = await addCrew(company);
+  await company.addJob(formerMower, { schedule: createSchedule(formerMower, company.today) });
+  const phone = await openPhone(company.admin);
+  await phone.openTab('Team');
+  await phone.getRow(formerMower.name).click();
+  await phone.getRow('Deactivate').click();
+  await phone.tap('Deactivate');
+  await phone.getByRole('radio', tasha.name).click();
+  await phone.tap('Move 1 job');
+  await expect(phone.getText('Who takes over?')).toBeVisible();
+
+  await phone.getByRole('radio', tasha.name).click();
+  await phone.tap('Hand over 1 yard');
+
+  await expect.poll(() => listYards(company)).toMatchObject([{ schedule: { mowerId: tasha.id } }]);
 });

@@ -111,3 +111,12 @@ test('a day that is not cached, and no yards', async ({ company, openPhone, capt
   await phone.tap(phone.t('route.addYards'));
   await capture(phone, 'picker-empty');
 });
+
+test('a route without confirmed pins', async ({ company, openPhone, capture }) => {
+  const mower = await company.addMower();
+  await company.addRoute(mower, await company.addYards(3, () => ({ isPinConfirmed: false })));
+  const phone = await openPhone(company.admin);
+  await phone.navigate('RouteEditor', { mowerId: mower.id, date: company.today });
+  await expect(phone.getText(phone.t('route.noPins.title'))).toBeVisible();
+  await capture(phone, 'without-pins');
+});

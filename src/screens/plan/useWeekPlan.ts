@@ -15,8 +15,10 @@ export function useWeekPlan(weekStart: IsoDate): WeekPlanQuery {
   const yards = useYards();
   const members = useActiveMembers();
   const routes = useRoutes(weekStart, getWeekRange(weekStart).to);
-  const nextWeek = getWeekRange(shiftDate(weekStart, DAYS_PER_WEEK));
-  const { data: laterRoutes } = useRoutes(nextWeek.from, nextWeek.to);
+  // Jobs are postponed from the current week, and the phone always caches the one after it.
+  const nextWeek = getWeekRange(shiftDate(today, DAYS_PER_WEEK));
+  const nextWeekRoutes = useRoutes(nextWeek.from, nextWeek.to);
+  const laterRoutes = weekStart < nextWeek.from ? nextWeekRoutes.data : undefined;
 
   const data = useMemo(
     () =>

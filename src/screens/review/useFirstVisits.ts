@@ -15,11 +15,11 @@ export function useFirstVisits(jobs: Job[] | undefined): FirstVisit[] {
 /** Returns a function that saves the pins of `visits` and verifies their jobs. */
 export function useVerifyFirstVisits(): (visits: FirstVisit[]) => Promise<void> {
   const { t } = useTranslation();
-  const { saveYards, verifyJob } = useWrites();
+  const { verifyJobs } = useWrites();
   const showSnackbar = useSnackbar();
   return async visits => {
-    await saveYards(applyVisitPins(visits));
-    await Promise.all(visits.map(({ job }) => verifyJob(job.id)));
+    const jobIds = visits.map(({ job }) => job.id);
+    await verifyJobs(jobIds, applyVisitPins(visits));
     showSnackbar({ text: t('review.firstVisits.saved', { count: visits.length }) });
   };
 }
