@@ -6,13 +6,13 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demoAccounts';
+import { ROOT_DIRECTORY } from './stack/paths';
 
 type Platform = 'android' | 'ios';
 type CliConfig = { dependencies: Record<string, { platforms: Record<Platform, object | null> }> };
 type IndexSourceMap = { sections: { map: { sources: string[] } }[] };
 
 const PLATFORMS: Platform[] = ['android', 'ios'];
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const API_URL = 'https://swath.example.com';
 const FORBIDDEN_SOURCE = /^(dev|e2e|__tests__|node_modules\/(react-native-web|react-dom))\//;
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {

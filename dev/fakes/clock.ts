@@ -1,3 +1,4 @@
+import { createSystemClock } from '@services/device/systemClock';
 import type { Clock } from '@services/device/types';
 
 import type { DeviceSettings } from './deviceState';
@@ -5,15 +6,12 @@ import type { Observable } from './observable';
 
 /** Runs in real time. Raising `clockAdvanceMs` also fires the timers that it passes. */
 export function createFakeClock(settings: Observable<DeviceSettings>): Clock {
-  let serverOffsetMs = 0;
+  const systemClock = createSystemClock();
   const getAdvancedTime = (): number => Date.now() + settings.get().clockAdvanceMs;
 
   return {
-    now: () => getAdvancedTime() + serverOffsetMs,
-    getDeviceTime: () => Date.now(),
-    setServerOffset(offsetMs) {
-      serverOffsetMs = offsetMs;
-    },
+    ...systemClock,
+    now: () => systemClock.now() + settings.get().clockAdvanceMs,
     setTimer(callback, delayMs) {
       const dueTime = getAdvancedTime() + delayMs;
       const timeout = setTimeout(fireTimer, delayMs);

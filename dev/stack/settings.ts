@@ -37,7 +37,7 @@ function readUrl(variableName: string, defaultUrl: string): string {
   return url;
 }
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return new URL(databaseUrl).pathname.slice(1);
 }
 

@@ -10,7 +10,7 @@ import { getPreviewUrl } from './stack';
 
 const LONG_PRESS_MS = 600;
 const DRAG_STEP_PX = 10;
-const DRAG_SETTLE_MS = 400;
+const DROP_DELAY_MS = 400;
 
 /** A string matches the whole accessible name or text, a RegExp any part of it. */
 type Name = string | RegExp;
@@ -86,7 +86,7 @@ export class Phone {
     await this.page.waitForTimeout(LONG_PRESS_MS);
     const steps = Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / DRAG_STEP_PX);
     await mouse.move(end.x, end.y, { steps });
-    await this.page.waitForTimeout(DRAG_SETTLE_MS);
+    await this.page.waitForTimeout(DROP_DELAY_MS);
     await mouse.up();
   }
 
@@ -117,13 +117,9 @@ export class Phone {
     await this.updateSettings({ isAppActive: true });
   }
 
-  /** Returns the notifications, shared files and other hand-offs since the last launch. */
+  /** Returns the notifications, shared files and other outputs since the last launch. */
   getOutput(): Promise<DeviceOutput> {
     return this.page.evaluate(() => window.device!.output.get());
-  }
-
-  async pressNotification(notificationId: string): Promise<void> {
-    await this.page.evaluate(id => window.device!.pressNotification(id), notificationId);
   }
 
   /** Makes the API calls whose path matches `pattern` hang, or answer with `status`. */

@@ -18,7 +18,7 @@ export type Account = {
   api: AxiosInstance;
 };
 
-export function createApiClient(accessToken?: string): AxiosInstance {
+function createApiClient(accessToken?: string): AxiosInstance {
   const api = axios.create({
     baseURL: getApiUrl(),
     headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},

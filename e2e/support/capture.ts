@@ -14,8 +14,8 @@ import { scaleText } from './scaleText';
 export const SCREENSHOT_DIRECTORY = path.join(DATA_DIRECTORY, 'screenshots');
 export const CAPTURE_ANNOTATION = 'capture';
 
-const QUIET_PERIOD_MS = 350;
-const SETTLE_TIMEOUT_MS = 4000;
+const IDLE_DURATION_MS = 350;
+const IDLE_TIMEOUT_MS = 4000;
 // These rules are about keyboard use of a web page, and have no counterpart on a phone.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'document-title'];
 
@@ -28,18 +28,18 @@ function listTexts(translations: object): string[] {
 const APP_TEXTS = listTexts({ en, es });
 
 /** Waits until the DOM stops changing. A screen with a running counter ends at the timeout. */
-async function waitUntilSettled(page: Page): Promise<void> {
+async function waitUntilDomIsIdle(page: Page): Promise<void> {
   await page.evaluate(
-    ({ quietPeriodMs, timeoutMs }) =>
+    ({ idleDurationMs, timeoutMs }) =>
       new Promise(resolve => {
-        let quietTimer = setTimeout(resolve, quietPeriodMs);
+        let idleTimer = setTimeout(resolve, idleDurationMs);
         new MutationObserver(() => {
-          clearTimeout(quietTimer);
-          quietTimer = setTimeout(resolve, quietPeriodMs);
+          clearTimeout(idleTimer);
+          idleTimer = setTimeout(resolve, idleDurationMs);
         }).observe(document.body, { subtree: true, childList: true, attributes: true });
         setTimeout(resolve, timeoutMs);
       }),
-    { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: SETTLE_TIMEOUT_MS },
+    { idleDurationMs: IDLE_DURATION_MS, timeoutMs: IDLE_TIMEOUT_MS },
   );
 }
 
@@ -66,10 +66,10 @@ export async function capturePhone(
   testInfo: TestInfo,
 ): Promise<void> {
   const { page } = phone;
-  await waitUntilSettled(page);
+  await waitUntilDomIsIdle(page);
   if (fontScale !== 1) {
     await page.evaluate(scaleText, fontScale);
-    await waitUntilSettled(page);
+    await waitUntilDomIsIdle(page);
   }
 
   const area = path.basename(testInfo.file, '.scenes.ts');

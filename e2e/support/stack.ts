@@ -15,7 +15,7 @@ export function getApiUrl(): string {
 }
 
 /** Returns the mail caught for `email`, newest first. */
-export async function listMail(email: string): Promise<CaughtMail[]> {
+async function listMail(email: string): Promise<CaughtMail[]> {
   const response = await fetch(getPreviewUrl() + CAUGHT_MAIL_PATH);
   const messages: CaughtMail[] = await response.json();
   return messages.filter(message => message.to === email);

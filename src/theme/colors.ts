@@ -34,7 +34,6 @@ export const colors = {
   neutralTint: '#ebeff4',
 
   surfaceOnDark: 'rgba(255, 255, 255, 0.14)',
-  accentSurfaceOnDark: 'rgba(8, 41, 31, 0.55)',
   scrim: 'rgba(8, 41, 31, 0.6)',
   photoLabel: 'rgba(8, 41, 31, 0.86)',
   photoBackdrop: '#04130e',

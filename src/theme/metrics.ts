@@ -1,4 +1,4 @@
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, card: 14, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, card: 14, lg: 16, xl: 24 } as const;
 export type SpacingName = keyof typeof spacing;
 
 export const radii = { tile: 10, control: 13, card: 15, raised: 18, sheet: 28, pill: 999 } as const;

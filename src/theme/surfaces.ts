@@ -1,12 +1,12 @@
 import { colors } from './colors';
 
-const goldGlow =
+const ACCENT_GLOW =
   'radial-gradient(circle 210px at 100% 0%, rgba(245, 166, 35, 0.32), rgba(245, 166, 35, 0))';
-const evergreen = `linear-gradient(150deg, ${colors.primary}, ${colors.primaryLight} 55%, ${colors.primaryDark})`;
+const PRIMARY_GRADIENT = `linear-gradient(150deg, ${colors.primary}, ${colors.primaryLight} 55%, ${colors.primaryDark})`;
 
 export const gradients = {
-  hero: { backgroundColor: colors.primary, backgroundImage: `${goldGlow}, ${evergreen}` },
-  primary: { backgroundColor: colors.primary, backgroundImage: evergreen },
+  hero: { backgroundColor: colors.primary, backgroundImage: `${ACCENT_GLOW}, ${PRIMARY_GRADIENT}` },
+  primary: { backgroundColor: colors.primary, backgroundImage: PRIMARY_GRADIENT },
   accent: {
     backgroundColor: colors.accentOnDark,
     backgroundImage: 'linear-gradient(120deg, #ffe0a3, #f6b94f)',

@@ -18,8 +18,8 @@ import { Streets } from './Streets';
 const MAX_TAP_DISTANCE_PX = 4;
 
 type Drag = { start: Point; camera: Camera; isOnPin: boolean };
-/** A camera that the user has set. It holds while the content is the one named by `contentKey`. */
-type HeldCamera = { camera: Camera; contentKey: string };
+/** A camera that the user has set. It applies while the content is the one named by `contentKey`. */
+type UserCamera = { camera: Camera; contentKey: string };
 
 function getContentPoints({ markers = [], path = [], circle, pin }: MapProps): Coordinates[] {
   const circleCorners = circle
@@ -44,13 +44,13 @@ function getPointerPosition(event: PointerEvent): Point {
 export function SchematicMap(props: MapProps): ReactElement {
   const { accessibilityLabel, isInteractive = true, onPinChange } = props;
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const [heldCamera, setHeldCamera] = useState<HeldCamera | null>(null);
+  const [userCamera, setUserCamera] = useState<UserCamera | null>(null);
   const [draggedPin, setDraggedPin] = useState<Coordinates | null>(null);
   const drag = useRef<Drag | null>(null);
   const contentKey = getContentKey(props);
   const camera =
-    heldCamera?.contentKey === contentKey
-      ? heldCamera.camera
+    userCamera?.contentKey === contentKey
+      ? userCamera.camera
       : fitCamera(getContentPoints(props), size);
 
   function handlePointerDown(event: PointerEvent): void {
@@ -70,7 +70,7 @@ export function SchematicMap(props: MapProps): ReactElement {
     } else {
       const offset = { x: start.x - position.x, y: start.y - position.y };
       const center = toCoordinates(offset, startCamera);
-      setHeldCamera({ camera: { ...startCamera, center }, contentKey });
+      setUserCamera({ camera: { ...startCamera, center }, contentKey });
     }
   }
 
@@ -81,7 +81,7 @@ export function SchematicMap(props: MapProps): ReactElement {
       start && Math.hypot(position.x - start.x, position.y - start.y) < MAX_TAP_DISTANCE_PX;
     if (onPinChange && (draggedPin || isTap)) {
       const pin = toCoordinates(position, camera);
-      setHeldCamera({ camera, contentKey: getContentKey({ ...props, pin }) });
+      setUserCamera({ camera, contentKey: getContentKey({ ...props, pin }) });
       onPinChange(pin);
     }
     drag.current = null;
@@ -91,7 +91,7 @@ export function SchematicMap(props: MapProps): ReactElement {
   const { width, height } = size;
   return (
     <View
-      style={[styles.map, !isInteractive && styles.inert]}
+      style={[styles.map, !isInteractive && styles.nonInteractive]}
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
       <svg
@@ -112,5 +112,5 @@ export function SchematicMap(props: MapProps): ReactElement {
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  inert: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 });

@@ -1,10 +1,11 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 
+import { MINUTE_MS } from '@utils/dates';
+
 import type { FakeDevice } from '../../fakes/createFakeDevice';
 import type { DeviceSettings } from '../../fakes/deviceState';
 import { PanelSection } from './PanelSection';
 
-const MINUTE_MS = 60_000;
 const CLOCK_STEPS = { '+6 min': 6, '+30 min': 30, '+1 day': 24 * 60 };
 const PERMISSION_OPTIONS = { granted: 'Allowed', denied: 'Denied', blocked: 'Denied for good' };
 

@@ -15,7 +15,7 @@ function getOpenJobId(): string | null {
   return route?.name === 'Job' ? route.params.jobId : null;
 }
 
-/** Stands for the physical world, so it works in airplane mode too. */
+/** Bypasses the fake network, because the camera and GPS also work in airplane mode. */
 async function fetchJobSite(jobId: string | null): Promise<JobSite | null> {
   return jobId ? (await fetch(`${API_PATH}/dev/job-sites/${jobId}`)).json() : null;
 }

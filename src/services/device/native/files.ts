@@ -17,7 +17,7 @@ export function getPathFromUri(fileUri: string): string {
   return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
 }
 
-export async function createParentDirectory(path: FilePath): Promise<void> {
+async function createParentDirectory(path: FilePath): Promise<void> {
   const absolutePath = getAbsolutePath(path);
   const directory = absolutePath.slice(0, absolutePath.lastIndexOf('/'));
   try {
@@ -34,11 +34,11 @@ export async function createParentDirectory(path: FilePath): Promise<void> {
 export async function importFile(absoluteSource: string, destination: FilePath): Promise<void> {
   await createParentDirectory(destination);
   // On iOS, `mv` fails when the destination exists.
-  await remove(destination);
+  await removePath(destination);
   await fs.mv(absoluteSource, getAbsolutePath(destination));
 }
 
-async function remove(path: FilePath): Promise<void> {
+async function removePath(path: FilePath): Promise<void> {
   const absolutePath = getAbsolutePath(path);
   if (await fs.exists(absolutePath)) {
     await fs.unlink(absolutePath);
@@ -55,7 +55,7 @@ export async function readDirectory(absolutePath: string): Promise<ReactNativeBl
   return (await fs.lstat(absolutePath)).filter(Boolean);
 }
 
-async function list(directory: FilePath): Promise<FileEntry[]> {
+async function listFiles(directory: FilePath): Promise<FileEntry[]> {
   const absolutePath = getAbsolutePath(directory);
   if (!(await fs.isDir(absolutePath))) {
     return [];
@@ -69,8 +69,8 @@ async function list(directory: FilePath): Promise<FileEntry[]> {
 
 export const files: FileService = {
   getSize,
-  list,
-  remove,
+  list: listFiles,
+  remove: removePath,
   getUri: async path => ((await getSize(path)) ? getFileUri(path) : null),
   move: (source, destination) => importFile(getAbsolutePath(source), destination),
   readBase64: path => fs.readFile(getAbsolutePath(path), 'base64'),

@@ -6,7 +6,7 @@ import { colors } from '@theme/colors';
 import type { LocalNotification, NotificationService, PushService } from '../types';
 import { locale } from './system';
 
-async function display({ id, title, body }: LocalNotification): Promise<void> {
+async function displayNotification({ id, title, body }: LocalNotification): Promise<void> {
   // Android's settings show the channel's name, so it follows the phone's language.
   const { t } = createI18n(resolveLanguage(locale.getLanguageTag()));
   const channelId = await notifee.createChannel({
@@ -46,7 +46,7 @@ export function createNotificationService(): NotificationService {
   notifee.onBackgroundEvent(async event => handleEvent(event));
 
   return {
-    display,
+    display: displayNotification,
     onPress(listener) {
       listeners.add(listener);
       if (unreportedPressId !== null) {

@@ -4,7 +4,7 @@ import { colors } from '@theme/colors';
 
 import type { PdfService } from '../types';
 import { importFile } from './files';
-import { limitDuration } from './timeout';
+import { waitWithTimeout } from './timeout';
 
 // iOS has no failure callback, so its promise may never settle.
 const PDF_TIMEOUT_MS = 60_000;
@@ -21,7 +21,7 @@ export const pdf: PdfService = {
       bgColor: colors.card,
       shouldPrintBackgrounds: true,
     });
-    const { filePath } = await limitDuration(conversion, PDF_TIMEOUT_MS);
+    const { filePath } = await waitWithTimeout(conversion, PDF_TIMEOUT_MS);
     await importFile(filePath, destination);
   },
 };

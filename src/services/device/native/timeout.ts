@@ -1,5 +1,5 @@
 /** Settles like `operation`, or rejects after `timeoutMs` and then calls `onTimeout`. */
-export function limitDuration<Result>(
+export function waitWithTimeout<Result>(
   operation: Promise<Result>,
   timeoutMs: number,
   onTimeout?: () => void,

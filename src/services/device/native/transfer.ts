@@ -9,14 +9,14 @@ import type {
   UploadRequest,
 } from '../types';
 import { files, getAbsolutePath } from './files';
-import { limitDuration } from './timeout';
+import { waitWithTimeout } from './timeout';
 
 /** The library's own `timeout` is not a deadline: it doesn't cover a stalled body on Android. */
 function waitForResponse(
   task: StatefulPromise<FetchBlobResponse>,
   timeoutMs: number,
 ): Promise<FetchBlobResponse> {
-  return limitDuration(task, timeoutMs, () => task.cancel());
+  return waitWithTimeout(task, timeoutMs, () => task.cancel());
 }
 
 function getStatus(response: FetchBlobResponse): number {
@@ -27,7 +27,7 @@ function getStatus(response: FetchBlobResponse): number {
   return status;
 }
 
-async function upload(request: UploadRequest): Promise<TransferResponse> {
+async function uploadFile(request: UploadRequest): Promise<TransferResponse> {
   const { url, headers, fields, file, timeoutMs } = request;
   // Android would send a missing file as an empty part.
   if ((await files.getSize(file.path)) === null) {
@@ -54,7 +54,7 @@ async function upload(request: UploadRequest): Promise<TransferResponse> {
   return { status: getStatus(response), body: await response.text() };
 }
 
-async function download(request: DownloadRequest): Promise<TransferResponse> {
+async function downloadFile(request: DownloadRequest): Promise<TransferResponse> {
   const { url, headers, destination, timeoutMs } = request;
   // The library writes error bodies and partial downloads to its target path too.
   const temporaryPath: FilePath = `cache/download-${createUuid()}`;
@@ -77,4 +77,4 @@ async function download(request: DownloadRequest): Promise<TransferResponse> {
   }
 }
 
-export const transfer: TransferService = { upload, download };
+export const transfer: TransferService = { upload: uploadFile, download: downloadFile };

@@ -49,7 +49,7 @@ export function NativeMapView(props: MapProps): JSX.Element {
       role={isInteractive ? undefined : 'img'}
       accessible={!isInteractive}
       aria-label={accessibilityLabel}
-      style={[styles.fill, !isInteractive && styles.untouchable]}
+      style={[styles.fill, !isInteractive && styles.nonInteractive]}
     >
       <MapView
         ref={mapRef}
@@ -107,5 +107,5 @@ export function NativeMapView(props: MapProps): JSX.Element {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 });
