@@ -63,7 +63,7 @@ describe('a response that is lost after the server has committed', () => {
 });
 
 describe('while a Start is in flight', () => {
-  async function holdStart() {
+  async function setUpStartInFlight() {
     const setup = await setUpMower();
     const { fault, answered, release } = faults.holdResponse();
     setup.phone.intercept = faults.onEndpoint('PUT /jobs', fault, 1);
@@ -73,7 +73,7 @@ describe('while a Start is in flight', () => {
   }
 
   test('its acknowledgement does not remove a Complete that was queued since', async () => {
-    const { company, phone, jobId, release } = await holdStart();
+    const { company, phone, jobId, release } = await setUpStartInFlight();
 
     await completeJob(phone, jobId);
     release();
@@ -83,7 +83,7 @@ describe('while a Start is in flight', () => {
   });
 
   test('tapping "Sync now" twice does not send it again', async () => {
-    const { phone, jobId, release } = await holdStart();
+    const { phone, jobId, release } = await setUpStartInFlight();
 
     const syncs = [phone.sync(), phone.sync()];
     release();
@@ -183,7 +183,7 @@ test('a photo that cannot be read is shown as refused', async () => {
 });
 
 describe('the limit of 10 attempts', () => {
-  async function failNote(status: number, attemptCount: number) {
+  async function setUpRefusedNote(status: number, attemptCount: number) {
     const { phone, jobId } = await setUpMower();
     phone.intercept = faults.onEndpoint('PUT /notes', faults.respondWith(status));
     await phone.writes.addNote(jobId, 'Edged the drive');
@@ -195,23 +195,23 @@ describe('the limit of 10 attempts', () => {
   }
 
   test('is not reached by 9 refusals', async () => {
-    const phone = await failNote(422, 9);
+    const phone = await setUpRefusedNote(422, 9);
     expect(phone.queue.map(hasFailed)).toEqual([false]);
   });
 
   test('stops the sending after 10 refusals', async () => {
-    const phone = await failNote(422, 11);
+    const phone = await setUpRefusedNote(422, 11);
     expect(phone.queue.map(hasFailed)).toEqual([true]);
     expect(phone.requests.filter(request => request.startsWith('PUT /notes'))).toHaveLength(10);
   });
 
   test('does not count an unavailable server', async () => {
-    const phone = await failNote(503, 11);
+    const phone = await setUpRefusedNote(503, 11);
     expect(phone.queue).toMatchObject([{ attempts: 0 }]);
   });
 
   test('is lifted by Retry', async () => {
-    const phone = await failNote(422, 10);
+    const phone = await setUpRefusedNote(422, 10);
     phone.intercept = faults.deliver;
 
     await phone.engine.retry(phone.queue[0]);
@@ -221,7 +221,7 @@ describe('the limit of 10 attempts', () => {
   });
 
   test('is lifted by the "Sync now" button', async () => {
-    const phone = await failNote(500, 10);
+    const phone = await setUpRefusedNote(500, 10);
     phone.intercept = faults.deliver;
 
     await phone.engine.retryAll();

@@ -1,9 +1,11 @@
 import { getPhotoPath } from '@services/device/paths';
 import { isRangeLoaded } from '@services/sync/rules/views';
 import { shiftDate } from '@utils/dates';
+import { createId } from '@utils/ids';
 
 import { createYardDraft, mowYard, setUpAdmin, setUpMower, startJob } from './support/company';
 import * as faults from './support/faults';
+import type { Phone } from './support/phone';
 
 const DAY_MS = 86_400_000;
 
@@ -32,7 +34,7 @@ describe('an app that is killed while it sends a finished job', () => {
 });
 
 describe('a pending photo whose file is gone', () => {
-  async function losePhoto() {
+  async function setUpMissingPhoto() {
     const { company, phone, jobId } = await setUpMower();
     phone.goOffline();
     const [beforePhotoId] = await mowYard(phone, jobId);
@@ -43,12 +45,12 @@ describe('a pending photo whose file is gone', () => {
   }
 
   test('does not block other jobs', async () => {
-    const { company } = await losePhoto();
+    const { company } = await setUpMissingPhoto();
     expect((await company.fetchJob(company.jobIds[1])).status).toBe('completed');
   });
 
   test('can be left out, which flags its job', async () => {
-    const { company, phone, jobId } = await losePhoto();
+    const { company, phone, jobId } = await setUpMissingPhoto();
 
     await phone.engine.discard(phone.queue[0]);
     await phone.sync();
@@ -164,18 +166,32 @@ describe('a launch after a sync two weeks later', () => {
   });
 });
 
-test('an unchanged route is answered with 304', async () => {
-  const { phone } = await setUpMower();
-  const statuses: number[] = [];
-  phone.intercept = faults.onEndpoint('GET /routes', async (_request, forward) => {
-    const response = await forward();
-    statuses.push(response.status);
-    return response;
+describe('an unchanged route is answered with 304', () => {
+  async function getRoutePollStatuses(phone: Phone) {
+    const statuses: number[] = [];
+    phone.intercept = faults.onEndpoint('GET /routes', async (_request, forward) => {
+      const response = await forward();
+      statuses.push(response.status);
+      return response;
+    });
+    await phone.sync();
+    return statuses;
+  }
+
+  test('with an empty queue', async () => {
+    const { phone } = await setUpMower();
+    expect(await getRoutePollStatuses(phone)).toEqual([304]);
   });
 
-  await phone.sync();
+  test('while a failed item waits for the user', async () => {
+    const { phone, jobId } = await setUpMower();
+    const takenAt = new Date().toISOString();
+    await phone.writes.addPhoto({ id: createId(), jobId, kind: 'before', takenAt });
+    await phone.restart();
+    await phone.sync();
 
-  expect(statuses).toEqual([304]);
+    expect(await getRoutePollStatuses(phone)).toEqual([304]);
+  });
 });
 
 describe('the photo cache', () => {

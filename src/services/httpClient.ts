@@ -47,7 +47,7 @@ export interface VersionedResponse<T> {
   etag: string | undefined;
 }
 
-/** Extends the timeout of a large upload: three at this rate fill a link of 36 kbit/s. */
+/** Extends the timeout of a large upload: three parallel uploads at this rate need 36 kbit/s. */
 const MIN_UPLOAD_BYTES_PER_MS = 1.5;
 const NO_CONTENT = 204;
 const NOT_MODIFIED = 304;

@@ -4,7 +4,7 @@ import { createId, getJobId, getRouteId } from '@utils/ids';
 
 import { createYardDraft } from '../support/company';
 import type { Phone } from '../support/phone';
-import type { Ledger } from './ledger';
+import type { ExpectedState } from './expectedState';
 import { selectChoice, type Step } from './steps';
 
 export type RouteKey = Pick<RouteDraft, 'mowerId' | 'date'>;
@@ -12,7 +12,7 @@ export type RouteKey = Pick<RouteDraft, 'mowerId' | 'date'>;
 /** Does one thing that the admin's screens offer. An action is recorded once the app confirms it. */
 export async function actAsAdmin(
   phone: Phone,
-  ledger: Ledger,
+  expected: ExpectedState,
   choices: Step['choices'],
   routeKeys: RouteKey[],
 ) {
@@ -37,11 +37,11 @@ export async function actAsAdmin(
       ),
     );
     // After a crash before the confirmation, either outcome is correct.
-    memberships.forEach(([jobId]) => ledger.memberships.delete(jobId));
-    yards.forEach(yard => ledger.yardNames.delete(yard.id));
+    memberships.forEach(([jobId]) => expected.memberships.delete(jobId));
+    yards.forEach(yard => expected.yardNames.delete(yard.id));
     await writes.saveRoutes(drafts, yards);
-    memberships.forEach(([jobId, isListed]) => ledger.memberships.set(jobId, isListed));
-    yards.forEach(yard => ledger.yardNames.set(yard.id, yard.name));
+    memberships.forEach(([jobId, isListed]) => expected.memberships.set(jobId, isListed));
+    yards.forEach(yard => expected.yardNames.set(yard.id, yard.name));
   }
 
   const isScheduled = (job: Job) => job.status === 'scheduled';
@@ -74,7 +74,7 @@ export async function actAsAdmin(
     withJob(
       job => isScheduled(job) || job.status === 'in_progress',
       job => {
-        ledger.touchedJobIds.add(job.id);
+        expected.touchedJobIds.add(job.id);
         return writes.skipJob(job.id, 'Rain');
       },
     );

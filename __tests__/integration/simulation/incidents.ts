@@ -6,7 +6,7 @@ import type { Phone } from '../support/phone';
 import type { FaultName, Step } from './steps';
 
 /** Long enough for later steps to overtake the request. */
-const STALL_MS = 100;
+const FAULT_DELAY_MS = 100;
 const MAX_STALE_PULL_MS = 1_000;
 
 const FAULTS: Record<FaultName, Interceptor> = {
@@ -18,8 +18,8 @@ const FAULTS: Record<FaultName, Interceptor> = {
   captivePortal: faults.showCaptivePortal,
   expiredToken: faults.expireToken,
   hang: (request, forward) =>
-    faults.hang({ ...request, signal: AbortSignal.timeout(STALL_MS) }, forward),
-  delayResponse: (_request, forward) => forward().then(response => sleep(STALL_MS, response)),
+    faults.hang({ ...request, signal: AbortSignal.timeout(FAULT_DELAY_MS) }, forward),
+  delayResponse: (_request, forward) => forward().then(response => sleep(FAULT_DELAY_MS, response)),
 };
 
 function rotateFaults(names: FaultName[]): Interceptor {

@@ -3,14 +3,14 @@ import { createId } from '@utils/ids';
 
 import { POSITION } from '../support/company';
 import type { Phone } from '../support/phone';
-import type { Ledger } from './ledger';
+import type { ExpectedState } from './expectedState';
 import { selectChoice, type Step } from './steps';
 
 /** Leaves room for the before and after photos. */
 const MAX_ISSUE_PHOTO_COUNT = 8;
 
 /** Does one thing that the job screen offers. An action is recorded once the app confirms it. */
-export async function actAsMower(phone: Phone, ledger: Ledger, choices: Step['choices']) {
+export async function actAsMower(phone: Phone, expected: ExpectedState, choices: Step['choices']) {
   const openJobs = Object.values(phone.data.jobs).filter(
     ({ status }) => status === 'scheduled' || status === 'in_progress',
   );
@@ -20,11 +20,11 @@ export async function actAsMower(phone: Phone, ledger: Ledger, choices: Step['ch
     return phone.sync();
   }
   const jobId = job.id;
-  ledger.touchedJobIds.add(jobId);
+  expected.touchedJobIds.add(jobId);
 
   async function ensurePhoto({ photos }: Job, kind: PhotoKind) {
     if (!photos.some(photo => photo.kind === kind)) {
-      ledger.photos.push({ id: await phone.takePhoto(jobId, kind), jobId });
+      expected.photos.push({ id: await phone.takePhoto(jobId, kind), jobId });
     }
   }
 
@@ -35,22 +35,22 @@ export async function actAsMower(phone: Phone, ledger: Ledger, choices: Step['ch
     } else {
       await ensurePhoto(job, 'after');
       await phone.writes.completeJob(jobId, { ...POSITION, accuracyM: choices[2] });
-      ledger.completions.set(jobId, choices[2]);
+      expected.completions.set(jobId, choices[2]);
     }
   };
 
   const addNote = async () => {
     const text = createId();
     await phone.writes.addNote(jobId, text);
-    ledger.notes.push({ text, jobId });
+    expected.notes.push({ text, jobId });
   };
 
   const reportIssue = async () => {
     if (job.photos.length < MAX_ISSUE_PHOTO_COUNT) {
       const [text, photo] = [createId(), await phone.capturePhoto()];
       await phone.writes.reportIssue({ jobId, type: 'dog', text, photo });
-      ledger.photos.push({ id: photo.id, jobId });
-      ledger.issues.push({ text, jobId, photoId: photo.id });
+      expected.photos.push({ id: photo.id, jobId });
+      expected.issues.push({ text, jobId, photoId: photo.id });
     }
   };
 

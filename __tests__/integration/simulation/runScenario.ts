@@ -8,25 +8,25 @@ import { Phone } from '../support/phone';
 import { actAsAdmin } from './adminActions';
 import { applyIncident } from './incidents';
 import * as invariants from './invariants';
-import { createLedger } from './ledger';
+import { createExpectedState } from './expectedState';
 import { actAsMower } from './mowerActions';
 import type { Step } from './steps';
 
-const MAX_HEALING_PASS_COUNT = 3;
+const MAX_FINAL_PASS_COUNT = 3;
 
 async function restartCrashedPhones(phones: Phone[]) {
   await Promise.all(phones.filter(phone => phone.hasCrashed).map(phone => phone.restart()));
 }
 
 /** The scenarios contain nothing that the server refuses for good, so Retry must empty every queue. */
-async function healNetwork(phones: Phone[]) {
+async function endFaultsAndSync(phones: Phone[]) {
   for (const phone of phones) {
     Object.assign(phone, { intercept: faults.deliver, writesUntilCrash: Infinity });
   }
   await restartCrashedPhones(phones);
   for (const phone of phones) {
     await phone.waitUntilIdle();
-    for (let count = 0; count < MAX_HEALING_PASS_COUNT && phone.queue.length > 0; count++) {
+    for (let count = 0; count < MAX_FINAL_PASS_COUNT && phone.queue.length > 0; count++) {
       await Promise.all(phone.queue.filter(hasFailed).map(phone.engine.retry));
       await phone.sync();
     }
@@ -54,16 +54,16 @@ export async function runScenario(steps: Step[]) {
   );
   const phones = await Promise.all([company.admin, company.mower, secondMower].map(Phone.signIn));
   const mowerPhones = phones.slice(1);
-  const ledger = createLedger();
+  const expected = createExpectedState();
 
   async function runStep({ actorIndex, choices, incident, shouldWaitForSync }: Step) {
     const phone = phones[actorIndex];
-    const watcher = invariants.watchForReverts(mowerPhones, ledger);
+    const watcher = invariants.watchForReverts(mowerPhones, expected);
     await applyIncident(phone, incident, range.from);
     try {
       await (actorIndex === 0
-        ? actAsAdmin(phone, ledger, choices, routeKeys)
-        : actAsMower(phone, ledger, choices));
+        ? actAsAdmin(phone, expected, choices, routeKeys)
+        : actAsMower(phone, expected, choices));
     } catch (error) {
       // A sync can change the job between the screen's check and the write.
       const isOutdated = ['job_status_changed', 'job_completed', 'not_found'].includes(
@@ -79,17 +79,17 @@ export async function runScenario(steps: Step[]) {
     watcher.stop();
     expect([...watcher.revertedJobIds]).toEqual([]);
     await restartCrashedPhones(phones);
-    invariants.expectCompletionsStayVisible(mowerPhones, ledger);
+    invariants.expectCompletionsStayVisible(mowerPhones, expected);
   }
 
   try {
     for (const step of steps) {
       await runStep(step);
     }
-    await healNetwork(phones);
+    await endFaultsAndSync(phones);
     const routes = await company.fetchRoutes(range.from, range.to);
-    await invariants.expectProofOnServer(company, ledger);
-    await invariants.expectPlanOnServer(company, ledger, routes);
+    await invariants.expectProofOnServer(company, expected);
+    await invariants.expectPlanOnServer(company, expected, routes);
     invariants.expectContiguousSequences(routes);
     phones.forEach(phone => invariants.expectPhoneShowsServerState(phone, range, routes));
   } finally {

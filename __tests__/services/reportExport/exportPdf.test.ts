@@ -96,6 +96,14 @@ it("shows times in the organization's zone", async () => {
   expect(await exportHtml(buildRows(1))).toMatch(/9:00\sAM – 9:30\sAM · 30 min/);
 });
 
+it("prints a Spanish skip preset in the reader's language", async () => {
+  const skipReason = t('job.skip.presets.gateLocked', { lng: 'es' });
+
+  expect(await exportHtml([buildRow(0, { skipReason })])).toContain(
+    t('job.skip.presets.gateLocked'),
+  );
+});
+
 it.each(['yardName', 'address', 'mowerName', 'skipReason'])('escapes %s', async field => {
   expect(await exportHtml([buildRow(0, { [field]: '<script>' })])).toContain('&#60;script&#62;');
 });

@@ -14,7 +14,7 @@ test.each([400, 403, 404, 409, 413, 422, 500])('status %i counts as an attempt',
   expect(isRefusal(new ApiError('any', status))).toBe(true);
 });
 
-test.each([401, 408, 429, 502, 503, 504])('status %s only backs off', status => {
+test.each([401, 408, 429, 502, 503, 504, 511, 522])('status %s only backs off', status => {
   expect(isRefusal(new ApiError('any', status))).toBe(false);
 });
 

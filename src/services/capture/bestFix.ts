@@ -1,7 +1,7 @@
 import type { Clock, DeviceServices, LocationFix, Unsubscribe } from '@services/device/types';
 
 export const FIX_TIMEOUT_MS = 20_000;
-export const TARGET_ACCURACY_M = 50;
+const TARGET_ACCURACY_M = 50;
 const MAX_FIX_AGE_MS = 10_000;
 const TICK_MS = 1_000;
 

@@ -5,6 +5,7 @@ import { capitalizeText, joinDetails, type Formatters } from '@utils/format';
 import { html, type SafeHtml } from '@utils/html';
 import { getDisplayStatus } from '@utils/jobStatus';
 import { formatTotals, TOTAL_NAMES } from '@utils/reportTotals';
+import { translateSkipReason } from '@utils/skipReasons';
 
 import { PDF_STYLES } from './pdfStyles';
 
@@ -59,11 +60,12 @@ function describeVisit(row: ReportRow, { formatTime, formatMinutes }: Formatters
 function renderJob(row: ReportRow, document: PdfDocument): SafeHtml {
   const { t, formatters } = document;
   const status = getDisplayStatus(row);
+  const skipReason = translateSkipReason(row.skipReason, t);
   return html`<div class="job">
     <div class="yard">
       <b>${row.yardName}</b>
       <p class="secondary">${row.address}</p>
-      ${row.skipReason && html`<p>${t('reports.pdf.skipReason', { reason: row.skipReason })}</p>`}
+      ${skipReason && html`<p>${t('reports.pdf.skipReason', { reason: skipReason })}</p>`}
     </div>
     <div class="visit">
       <p>${row.mowerName}</p>

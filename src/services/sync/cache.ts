@@ -101,16 +101,17 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
         }
         await storage.runExclusive(async () => {
           const { serverData: before, sync } = store.getState();
-          const merged = createNextState(before, draft => {
+          const received = createNextState(before, draft => {
             apply(draft, response);
+          });
+          const merged = createNextState(received, draft => {
             keepJobsWithUnsentWork(draft, before, sync.items);
             // The response may predate these writes, and must not undo them.
             laterWrites.forEach(write => applyAcknowledgement(draft, write, getUser()));
           });
           const after = replaceEqualDeep(before, merged);
           await commit(after);
-          const isExact = laterWrites.length + sync.items.length === 0;
-          onStored?.({ before, after, isExact }, response);
+          onStored?.({ before, after, isExact: merged === received }, response);
         });
       } finally {
         openRefreshes.delete(laterWrites);

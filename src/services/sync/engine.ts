@@ -49,13 +49,16 @@ export interface SyncEngine {
   clearCache(): Promise<void>;
 }
 
-export interface EngineOptions {
+interface EngineOptions {
   i18n: i18n;
   onSession: (session: Session) => Promise<void>;
 }
 
 export function createSyncEngine(context: SyncContext, options: EngineOptions): SyncEngine {
   const { device, queryClient, storage, store, getUser, getToday } = context;
+  let areJobQueriesStale = false;
+  let subscriptions: Unsubscribe[] = [];
+
   const queue = createQueue(context);
   const cache = createCache(context);
   const photoCache = createPhotoCache(context);
@@ -74,8 +77,6 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
     isStopped,
     onAcknowledged: () => (areJobQueriesStale = true),
   });
-  let areJobQueriesStale = false;
-  let subscriptions: Unsubscribe[] = [];
 
   const getRange = (): DateRange => getPrefetchRange(getToday(), getUser().role);
 
@@ -156,7 +157,7 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
 
     async start() {
       await queue.load();
-      // The last pull dates the pruning, because the phone's clock may be wrong at launch.
+      // Pruning uses the range of the last pull, because the phone's clock may be wrong at launch.
       await cache.load(await status.load());
       photoCache.prune().catch(error => device.crashReporter.captureError(error));
       subscriptions = [

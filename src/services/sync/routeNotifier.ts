@@ -5,7 +5,7 @@ import { createFormatters } from '@utils/format';
 
 import type { SyncContext } from './context';
 
-export const ROUTE_NOTIFICATION_ID = 'route-changed';
+const ROUTE_NOTIFICATION_ID = 'route-changed';
 /** Changes that follow each other within this delay, as in a planned week, share a notification. */
 export const NOTIFICATION_DELAY_MS = 3_000;
 

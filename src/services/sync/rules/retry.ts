@@ -2,15 +2,21 @@ import { ApiError } from '@services/apiError';
 
 import type { SyncItem } from '../types';
 
-export const MAX_ATTEMPTS = 10;
+const MAX_ATTEMPTS = 10;
 const MIN_BACKOFF_MS = 5_000;
 const MAX_BACKOFF_MS = 300_000;
-const TRANSIENT_STATUSES = [401, 408, 429, 502, 503, 504];
+const TRANSIENT_STATUSES = [401, 408, 429];
+/** From this status on, a gateway, a CDN or a captive portal reports that the API is unavailable. */
+const BAD_GATEWAY = 502;
 const TRANSIENT_CODES = ['no_connection', 'session_expired', 'storage_failed', 'user_deactivated'];
 
 /** The delay after the `failureCount`th consecutive failure: 5 s, doubling up to 5 min. */
 export function getBackoffMs(failureCount: number): number {
   return Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+}
+
+function isTransientStatus(status: number | null): boolean {
+  return status !== null && (status >= BAD_GATEWAY || TRANSIENT_STATUSES.includes(status));
 }
 
 /**
@@ -21,8 +27,7 @@ export function isRefusal(error: unknown): boolean {
   if (!(error instanceof ApiError)) {
     return true;
   }
-  const hasTransientStatus = error.status !== null && TRANSIENT_STATUSES.includes(error.status);
-  return !hasTransientStatus && !TRANSIENT_CODES.includes(error.code);
+  return !isTransientStatus(error.status) && !TRANSIENT_CODES.includes(error.code);
 }
 
 export function recordRefusal(item: SyncItem, errorCode: string): SyncItem {

@@ -1,5 +1,5 @@
-/** What the app has confirmed to its users, and therefore owes them. */
-export function createLedger() {
+/** The writes that the app has confirmed to its users, which the server must end up with. */
+export function createExpectedState() {
   return {
     photos: [] as { id: string; jobId: string }[],
     notes: [] as { text: string; jobId: string }[],
@@ -15,4 +15,4 @@ export function createLedger() {
   };
 }
 
-export type Ledger = ReturnType<typeof createLedger>;
+export type ExpectedState = ReturnType<typeof createExpectedState>;
