@@ -83,7 +83,7 @@ export function PlanWeekScreen({ navigation, route }: ScreenProps<'PlanWeek'>): 
         />
       </Row>
       <QueryContent query={planQuery}>
-        {plan => <PlanPreview plan={plan} weekStart={weekStart} />}
+        {plan => <PlanPreview key={weekStart} plan={plan} weekStart={weekStart} />}
       </QueryContent>
     </Screen>
   );
