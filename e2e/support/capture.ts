@@ -3,8 +3,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, type TestInfo } from '@playwright/test';
 
-import { en } from '@locales/en';
-import { es } from '@locales/es';
+import en from '@locales/en.json';
+import es from '@locales/es.json';
 
 import { DATA_DIRECTORY } from '../../dev/stack/paths';
 import { findLayoutProblems } from './findLayoutProblems';

@@ -1,8 +1,8 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
-import { en } from './en';
-import { es } from './es';
+import en from './en.json';
+import es from './es.json';
 
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];

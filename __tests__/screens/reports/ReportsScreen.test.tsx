@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { en } from '@locales/en';
+import en from '@locales/en.json';
 import { MAX_PDF_JOB_COUNT } from '@services/reportExport/exportPdf';
 
 import { createErrorResponse } from '../../../dev/fakes/fakeApi';
