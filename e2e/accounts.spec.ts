@@ -1,4 +1,5 @@
 import { createEmail, PASSWORD } from './support/accounts';
+import { signUp } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { waitForMailLink } from './support/stack';
@@ -21,12 +22,7 @@ async function joinCrew(phone: Phone): Promise<void> {
 test('acceptance 1: the first sign-up lands on an empty Admin Home', async ({ openPhone }) => {
   const phone = await openPhone();
 
-  await phone.tap('Sign up my company');
-  await phone.fill('Company name', 'Maple Ridge Lawn Care');
-  await phone.fill('Your name', 'Dana Whitfield');
-  await phone.fill('E-mail', createEmail('dana'));
-  await phone.fill('Password', PASSWORD);
-  await phone.tap('Create company');
+  await signUp(phone);
 
   await expect(phone.getByRole('tab', 'Today')).toHaveAttribute('aria-selected', 'true');
   await expect(phone.getText('Maple Ridge Lawn Care')).toBeVisible();

@@ -1,4 +1,5 @@
 import { createEmail, PASSWORD } from './support/accounts';
+import { signUp } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 import { completeOpenJob, startOpenJob } from './support/mowerSteps';
 import type { Phone } from './support/Phone';
@@ -12,15 +13,6 @@ const HENDRICKS = { name: 'Hendricks residence', street: '12 Birchwood Drive' };
 const MARSH = { name: 'Marsh rental', street: '77 Cooper Hill Road' };
 const OKAFOR = { name: 'Okafor residence', street: '58 Juniper Lane' };
 const YARDS = [HENDRICKS, MARSH, OKAFOR];
-
-async function signUp(phone: Phone): Promise<void> {
-  await phone.tap('Sign up my company');
-  await phone.fill('Company name', 'Maple Ridge Lawn Care');
-  await phone.fill('Your name', 'Dana Whitfield');
-  await phone.fill('E-mail', createEmail('dana'));
-  await phone.fill('Password', PASSWORD);
-  await phone.tap('Create company');
-}
 
 async function addYard(phone: Phone, { name, street }: typeof OKAFOR): Promise<void> {
   await phone.tap(phone.t('yards.newYard'));

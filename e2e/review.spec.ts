@@ -22,7 +22,7 @@ async function dragHorizontally(
 }
 
 /** Moves two fingers apart from the center of the screen. Playwright itself has only one. */
-async function spreadFingers({ page }: Phone): Promise<void> {
+async function pinchOut({ page }: Phone): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const { width, height } = page.viewportSize()!;
   const getTouchPoints = (offset: number): { x: number; y: number }[] =>
@@ -177,7 +177,7 @@ test.describe('photo viewer', () => {
     const image = phone.getByRole('img', 'Before photo').locator('img').first();
     const { width } = (await image.boundingBox())!;
 
-    await spreadFingers(phone);
+    await pinchOut(phone);
 
     await expect.poll(async () => (await image.boundingBox())!.width).toBeGreaterThan(1.5 * width);
   });

@@ -9,6 +9,7 @@ import {
   pickYards,
   startNewRoute,
 } from './support/planningSteps';
+import { listYards } from './support/yardSteps';
 
 test('acceptance 4: the mower is notified of a built and reordered route, and sees its order', async ({
   company,
@@ -132,7 +133,7 @@ test('Repeat this route schedules its yards in their order', async ({ company, o
 
   const schedule = { mowerId: mower.id, weekday: getWeekday(company.today), intervalWeeks: 2 };
   await expect
-    .poll(async () => (await company.admin.api.get('/yards')).data.items)
+    .poll(() => listYards(company))
     .toMatchObject([
       { id: hendricks.id, schedule: { ...schedule, sequence: 1 } },
       { id: okafor.id, schedule: { ...schedule, sequence: 2 } },

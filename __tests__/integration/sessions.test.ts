@@ -59,30 +59,49 @@ test("a response that arrives after a sign-out does not reach the next user's da
   expect(phone.data.jobs).toEqual({});
 });
 
-test('a deactivated mower is signed out, and uploads after reactivation', async () => {
-  const { company, phone, jobId } = await setUpUnsentJob();
-  const endpoint = `PATCH /team/${company.mower.user.id}`;
-  await sendRequest(endpoint, company.admin, { status: 'deactivated' });
-  await Promise.all([waitForSignOut(phone), phone.reconnect()]);
-  expect(phone.state.session.signOutReason).toBe('user_deactivated');
+describe('a deactivated mower', () => {
+  async function deactivateMower() {
+    const setup = await setUpUnsentJob();
+    const { company, phone } = setup;
+    const endpoint = `PATCH /team/${company.mower.user.id}`;
+    await sendRequest(endpoint, company.admin, { status: 'deactivated' });
+    await Promise.all([waitForSignOut(phone), phone.reconnect()]);
+    return { ...setup, endpoint };
+  }
 
-  await sendRequest(endpoint, company.admin, { status: 'active' });
-  await phone.runtime.session.startSession(await logIn(company.mower));
-  await phone.sync();
+  test('is signed out', async () => {
+    const { phone } = await deactivateMower();
+    expect(phone.state.session.signOutReason).toBe('user_deactivated');
+  });
 
-  expect((await company.fetchJob(jobId)).status).toBe('completed');
+  test('uploads after reactivation', async () => {
+    const { company, phone, jobId, endpoint } = await deactivateMower();
+    await sendRequest(endpoint, company.admin, { status: 'active' });
+    await phone.runtime.session.startSession(await logIn(company.mower));
+    await phone.sync();
+    expect((await company.fetchJob(jobId)).status).toBe('completed');
+  });
 });
 
-test('a refused refresh signs out and keeps the queue', async () => {
-  const { company, phone } = await setUpUnsentJob();
-  await sendRequest('POST /auth/logout', null, { refreshToken: company.mower.refreshToken });
-  await Promise.all([waitForSignOut(phone), phone.reconnect()]);
-  expect(phone.state.session.signOutReason).toBe('session_expired');
+describe('a refused refresh', () => {
+  async function revokeSession() {
+    const { company, phone } = await setUpUnsentJob();
+    await sendRequest('POST /auth/logout', null, { refreshToken: company.mower.refreshToken });
+    await Promise.all([waitForSignOut(phone), phone.reconnect()]);
+    return { company, phone };
+  }
 
-  phone.goOffline();
-  await phone.runtime.session.startSession(await logIn(company.mower));
+  test('signs out', async () => {
+    const { phone } = await revokeSession();
+    expect(phone.state.session.signOutReason).toBe('session_expired');
+  });
 
-  expect(phone.queue).toHaveLength(4);
+  test('keeps the queue', async () => {
+    const { company, phone } = await revokeSession();
+    phone.goOffline();
+    await phone.runtime.session.startSession(await logIn(company.mower));
+    expect(phone.queue).toHaveLength(4);
+  });
 });
 
 test.each([

@@ -7,7 +7,7 @@ const TO_WEDNESDAY = { mowerId: null, date: WEDNESDAY };
 const TO_TASHA = { mowerId: 'tasha', date: null };
 
 /** Moves every job of the first route. */
-const move = (routes, target, overrides = {}) =>
+const moveFirstRoute = (routes, target, overrides = {}) =>
   planJobMove({
     jobs: routes[0].jobs,
     target,
@@ -16,27 +16,36 @@ const move = (routes, target, overrides = {}) =>
     ...overrides,
   });
 
-const addition = (mowerId, date, yardIds) => ({ mowerId, date, yardIds, removedYardIds: [] });
-const removal = (mowerId, date, removedYardIds) => ({ mowerId, date, yardIds: [], removedYardIds });
+const buildAddition = (mowerId, date, yardIds) => ({ mowerId, date, yardIds, removedYardIds: [] });
+const buildRemoval = (mowerId, date, removedYardIds) => ({
+  mowerId,
+  date,
+  yardIds: [],
+  removedYardIds,
+});
 
 describe('planJobMove', () => {
   it("moves a day's jobs to another date and keeps their mowers", () => {
     const routes = [buildRoute('luis', TUESDAY, ['a', 'b']), buildRoute('tasha', TUESDAY, ['c'])];
 
-    const { changes } = move(routes, TO_WEDNESDAY, { jobs: routes.flatMap(route => route.jobs) });
+    const { changes } = moveFirstRoute(routes, TO_WEDNESDAY, {
+      jobs: routes.flatMap(route => route.jobs),
+    });
 
     expect(changes).toEqual([
-      addition('luis', WEDNESDAY, ['a', 'b']),
-      addition('tasha', WEDNESDAY, ['c']),
-      removal('luis', TUESDAY, ['a', 'b']),
-      removal('tasha', TUESDAY, ['c']),
+      buildAddition('luis', WEDNESDAY, ['a', 'b']),
+      buildAddition('tasha', WEDNESDAY, ['c']),
+      buildRemoval('luis', TUESDAY, ['a', 'b']),
+      buildRemoval('tasha', TUESDAY, ['c']),
     ]);
   });
 
   it("appends to another mower's route", () => {
     const routes = [buildRoute('luis', TUESDAY, ['a']), buildRoute('tasha', TUESDAY, ['x'])];
 
-    expect(move(routes, TO_TASHA).changes[0]).toEqual(addition('tasha', TUESDAY, ['x', 'a']));
+    expect(moveFirstRoute(routes, TO_TASHA).changes[0]).toEqual(
+      buildAddition('tasha', TUESDAY, ['x', 'a']),
+    );
   });
 
   it('leaves started, completed and skipped jobs alone', () => {
@@ -44,11 +53,11 @@ describe('planJobMove', () => {
       buildRoute('luis', TUESDAY, ['a:completed', 'b:skipped', 'c:in_progress', 'd']),
     ];
 
-    expect(move(routes, TO_WEDNESDAY).movedJobs.map(job => job.yardId)).toEqual(['d']);
+    expect(moveFirstRoute(routes, TO_WEDNESDAY).movedJobs.map(job => job.yardId)).toEqual(['d']);
   });
 
   it('writes nothing when the target is where the jobs are', () => {
-    expect(move([buildRoute('tasha', TUESDAY, ['a'])], TO_TASHA).changes).toEqual([]);
+    expect(moveFirstRoute([buildRoute('tasha', TUESDAY, ['a'])], TO_TASHA).changes).toEqual([]);
   });
 
   it.each(['luis', 'tasha'])(
@@ -56,19 +65,23 @@ describe('planJobMove', () => {
     mowerId => {
       const routes = [buildRoute('luis', TUESDAY, ['a']), buildRoute(mowerId, WEDNESDAY, ['a'])];
 
-      expect(move(routes, TO_WEDNESDAY).changes).toEqual([removal('luis', TUESDAY, ['a'])]);
+      expect(moveFirstRoute(routes, TO_WEDNESDAY).changes).toEqual([
+        buildRemoval('luis', TUESDAY, ['a']),
+      ]);
     },
   );
 
   it('merges two jobs of one yard that move to the same route', () => {
     const routes = [buildRoute('luis', '2027-06-01', ['a']), buildRoute('luis', TUESDAY, ['a'])];
 
-    const { changes } = move(routes, TO_WEDNESDAY, { jobs: routes.flatMap(route => route.jobs) });
+    const { changes } = moveFirstRoute(routes, TO_WEDNESDAY, {
+      jobs: routes.flatMap(route => route.jobs),
+    });
 
     expect(changes).toEqual([
-      addition('luis', WEDNESDAY, ['a']),
-      removal('luis', '2027-06-01', ['a']),
-      removal('luis', TUESDAY, ['a']),
+      buildAddition('luis', WEDNESDAY, ['a']),
+      buildRemoval('luis', '2027-06-01', ['a']),
+      buildRemoval('luis', TUESDAY, ['a']),
     ]);
   });
 
@@ -79,14 +92,16 @@ describe('planJobMove', () => {
   ])('keeps a job in its route for the blocker %s', (blocker, targetStops, activeMowerIds) => {
     const routes = [buildRoute('luis', TUESDAY, ['a']), buildRoute('luis', WEDNESDAY, targetStops)];
 
-    expect(move(routes, TO_WEDNESDAY, { activeMowerIds })).toMatchObject({
+    expect(moveFirstRoute(routes, TO_WEDNESDAY, { activeMowerIds })).toMatchObject({
       changes: [],
       blockedJobs: [{ blocker }],
     });
   });
 
   it('removes no other job when no route is cached', () => {
-    const { changes } = move([buildRoute('luis', TUESDAY, ['a'])], TO_WEDNESDAY, { routes: [] });
+    const { changes } = moveFirstRoute([buildRoute('luis', TUESDAY, ['a'])], TO_WEDNESDAY, {
+      routes: [],
+    });
 
     expect(changes.flatMap(change => change.removedYardIds)).toEqual(['a']);
   });
@@ -94,20 +109,22 @@ describe('planJobMove', () => {
 
 describe('undoing a move', () => {
   it('is not possible when the jobs came from a deactivated mower', () => {
-    expect(move([buildRoute('sam', TUESDAY, ['a'])], TO_TASHA).undoChanges).toBeNull();
+    expect(moveFirstRoute([buildRoute('sam', TUESDAY, ['a'])], TO_TASHA).undoChanges).toBeNull();
   });
 
   it('restores the original order of the source route', () => {
     const routes = [buildRoute('luis', TUESDAY, ['a', 'b:completed', 'c'])];
 
-    expect(move(routes, TO_WEDNESDAY).undoChanges[0]).toEqual(
-      addition('luis', TUESDAY, ['a', 'b', 'c']),
+    expect(moveFirstRoute(routes, TO_WEDNESDAY).undoChanges[0]).toEqual(
+      buildAddition('luis', TUESDAY, ['a', 'b', 'c']),
     );
   });
 
   it('keeps a job that the destination had before the move', () => {
     const routes = [buildRoute('luis', TUESDAY, ['a', 'b']), buildRoute('luis', WEDNESDAY, ['a'])];
 
-    expect(move(routes, TO_WEDNESDAY).undoChanges[1]).toEqual(removal('luis', WEDNESDAY, ['b']));
+    expect(moveFirstRoute(routes, TO_WEDNESDAY).undoChanges[1]).toEqual(
+      buildRemoval('luis', WEDNESDAY, ['b']),
+    );
   });
 });

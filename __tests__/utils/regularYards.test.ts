@@ -2,12 +2,13 @@ import { reassignSchedules } from '@utils/regularYards';
 
 import { buildScheduledYard } from './planningFixtures';
 
-const reassign = yards => reassignSchedules(yards, { fromMowerId: 'luis', toMowerId: 'tasha' });
+const reassignToTasha = yards =>
+  reassignSchedules(yards, { fromMowerId: 'luis', toMowerId: 'tasha' });
 
 it('keeps the day, interval and pause of each yard', () => {
   const schedule = { weekday: 4, intervalWeeks: 2, isPaused: true };
 
-  expect(reassign([buildScheduledYard('a', schedule)])).toMatchObject([
+  expect(reassignToTasha([buildScheduledYard('a', schedule)])).toMatchObject([
     { schedule: { ...schedule, mowerId: 'tasha' } },
   ]);
 });
@@ -20,12 +21,12 @@ it("numbers the yards in their order, after the new mower's own on that weekday"
     buildScheduledYard('first', { sequence: 1 }),
   ];
 
-  expect(reassign(yards)).toMatchObject([
+  expect(reassignToTasha(yards)).toMatchObject([
     { id: 'first', schedule: { sequence: 6 } },
     { id: 'second', schedule: { sequence: 7 } },
   ]);
 });
 
 it('leaves an archived yard alone', () => {
-  expect(reassign([{ ...buildScheduledYard('a'), archived: true }])).toEqual([]);
+  expect(reassignToTasha([{ ...buildScheduledYard('a'), archived: true }])).toEqual([]);
 });

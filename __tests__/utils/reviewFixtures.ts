@@ -1,4 +1,4 @@
-const METERS_PER_DEGREE_LATITUDE = 111_195;
+import { METERS_PER_DEGREE_LATITUDE } from '@utils/distance';
 
 export const TODAY = '2027-06-08';
 export const YARD = { name: 'Marsh rental', lat: 40, lng: -89, isPinConfirmed: true, radiusM: 150 };

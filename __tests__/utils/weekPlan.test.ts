@@ -12,7 +12,7 @@ import {
   WEDNESDAY,
 } from './planningFixtures';
 
-const plan = input =>
+const planTestWeek = input =>
   planWeek({
     weekStart: SUNDAY,
     today: SUNDAY,
@@ -30,7 +30,7 @@ describe('planWeek', () => {
       buildScheduledYard('d'),
     ];
 
-    expect(plan({ yards }).routes).toMatchObject([
+    expect(planTestWeek({ yards }).routes).toMatchObject([
       { mowerId: 'luis', date: TUESDAY, yardIds: ['a', 'd'] },
       { mowerId: 'tasha', date: TUESDAY, yardIds: ['b'] },
       { mowerId: 'luis', date: WEDNESDAY, yardIds: ['c'] },
@@ -40,13 +40,13 @@ describe('planWeek', () => {
   it('adds no job for a yard that was postponed to the following week', () => {
     const laterRoutes = [buildRoute('luis', '2027-06-14', ['a'])];
 
-    expect(plan({ yards: [buildScheduledYard('a')], laterRoutes }).routes).toEqual([]);
+    expect(planTestWeek({ yards: [buildScheduledYard('a')], laterRoutes }).routes).toEqual([]);
   });
 
   it('plans a yard whose next visit is already planned', () => {
     const laterRoutes = [buildRoute('luis', '2027-06-15', ['a'])];
 
-    expect(plan({ yards: [buildScheduledYard('a')], laterRoutes }).routes).toMatchObject([
+    expect(planTestWeek({ yards: [buildScheduledYard('a')], laterRoutes }).routes).toMatchObject([
       { yardIds: ['a'] },
     ]);
   });
@@ -58,25 +58,24 @@ describe('planWeek', () => {
       buildScheduledYard('c', { sequence: 1 }),
     ];
 
-    expect(plan({ yards }).routes[0].yardIds).toEqual(['c', 'b', 'a']);
+    expect(planTestWeek({ yards }).routes[0].yardIds).toEqual(['c', 'b', 'a']);
   });
 
   it("appends to a route's existing stops", () => {
     const weekRoutes = [buildRoute('luis', TUESDAY, ['x'])];
 
-    expect(plan({ yards: [buildScheduledYard('a')], weekRoutes }).routes[0].yardIds).toEqual([
-      'x',
-      'a',
-    ]);
+    expect(
+      planTestWeek({ yards: [buildScheduledYard('a')], weekRoutes }).routes[0].yardIds,
+    ).toEqual(['x', 'a']);
   });
 
   it('adds nothing when it runs a second time', () => {
     const yards = [buildScheduledYard('a'), buildScheduledYard('b', { weekday: 3 })];
-    const weekRoutes = plan({ yards }).routes.map(route =>
+    const weekRoutes = planTestWeek({ yards }).routes.map(route =>
       buildRoute(route.mowerId, route.date, route.yardIds),
     );
 
-    expect(plan({ yards, weekRoutes })).toEqual({
+    expect(planTestWeek({ yards, weekRoutes })).toEqual({
       routes: [],
       omittedYards: [],
       alreadyPlannedCount: 2,
@@ -86,7 +85,7 @@ describe('planWeek', () => {
   it('leaves out a yard that has a job on another day of that week', () => {
     const weekRoutes = [buildRoute('tasha', MONDAY, ['a'])];
 
-    expect(plan({ yards: [buildScheduledYard('a')], weekRoutes }).routes).toEqual([]);
+    expect(planTestWeek({ yards: [buildScheduledYard('a')], weekRoutes }).routes).toEqual([]);
   });
 
   it.each([
@@ -95,7 +94,7 @@ describe('planWeek', () => {
     ['archived', { ...buildScheduledYard('a'), archived: true }],
     ['between visits', buildScheduledYard('a', { intervalWeeks: 2, firstDate: '2027-06-01' })],
   ])('ignores a yard that is %s', (_, yard) => {
-    expect(plan({ yards: [yard] })).toEqual({
+    expect(planTestWeek({ yards: [yard] })).toEqual({
       routes: [],
       omittedYards: [],
       alreadyPlannedCount: 0,
@@ -105,7 +104,7 @@ describe('planWeek', () => {
   it('names a yard whose mower is deactivated', () => {
     const yard = buildScheduledYard('a', { mowerId: 'sam' });
 
-    expect(plan({ yards: [yard] })).toMatchObject({
+    expect(planTestWeek({ yards: [yard] })).toMatchObject({
       routes: [],
       omittedYards: [{ yard, reason: 'inactive_mower' }],
     });
@@ -114,19 +113,23 @@ describe('planWeek', () => {
   it('names a yard whose day has passed', () => {
     const yard = buildScheduledYard('a');
 
-    expect(plan({ yards: [yard], today: WEDNESDAY })).toMatchObject({
+    expect(planTestWeek({ yards: [yard], today: WEDNESDAY })).toMatchObject({
       routes: [],
       omittedYards: [{ yard, reason: 'date_passed' }],
     });
   });
 
   it('plans a yard that is due today', () => {
-    expect(plan({ yards: [buildScheduledYard('a')], today: TUESDAY }).routes).toHaveLength(1);
+    expect(planTestWeek({ yards: [buildScheduledYard('a')], today: TUESDAY }).routes).toHaveLength(
+      1,
+    );
   });
 
   it('names the yards that exceed the stop limit', () => {
     const yards = createYardIds(MAX_STOPS_PER_ROUTE + 1).map(id => buildScheduledYard(id));
 
-    expect(plan({ yards }).omittedYards).toEqual([{ yard: yards.at(-1), reason: 'route_full' }]);
+    expect(planTestWeek({ yards }).omittedYards).toEqual([
+      { yard: yards.at(-1), reason: 'route_full' },
+    ]);
   });
 });

@@ -1,6 +1,6 @@
 export type DiskValue = string | Uint8Array<ArrayBuffer>;
 /** A null value deletes its key. */
-export type DiskChanges = Record<string, DiskValue | null>;
+type DiskChanges = Record<string, DiskValue | null>;
 
 /** All that a fake phone keeps across launches: key-value stores, tokens and files. */
 export type Disk = {

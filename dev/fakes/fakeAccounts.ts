@@ -5,7 +5,7 @@ import { createErrorResponse, type FakeApi, type FakeRequest } from './fakeApi';
 
 type UserRow = { session: AuthSession; password: string };
 
-export type FakeAccounts = {
+type FakeAccounts = {
   addUser(fields?: Partial<User>, password?: string): AuthSession;
   /** Returns the token of a new invite to the default organization. */
   addInvite(email: string): string;

@@ -1,10 +1,10 @@
 import type { CameraService, Coordinates, LocationService } from '@services/device/types';
+import { METERS_PER_DEGREE_LATITUDE } from '@utils/distance';
 
 import type { DeviceSettings, Position } from './deviceState';
 import type { Bytes, FakeFileService } from './files';
 import type { Observable } from './observable';
 
-const METERS_PER_DEGREE_LATITUDE = 111_195;
 const FIX_INTERVAL_MS = 250;
 
 const FIXES: Record<Exclude<Position, 'no_fix'>, { distanceM: number; accuracyM: number }> = {

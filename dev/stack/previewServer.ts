@@ -11,7 +11,7 @@ import type { Stack } from './startStack';
 
 const configFile = path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mts');
 
-export type PreviewServer = { url: string; stop(): Promise<void> };
+type PreviewServer = { url: string; stop(): Promise<void> };
 
 /** Serves the API under /api, so that the app needs no CORS, and the caught mail as JSON. */
 function createServerConfig(stack: Stack, port: number): InlineConfig {

@@ -11,7 +11,7 @@ import { StartupError } from './StartupError';
 const API_START_TIMEOUT_MS = 120_000;
 const API_POLL_INTERVAL_MS = 200;
 
-export type StackOptions = {
+type StackOptions = {
   hasDemoData?: boolean;
   /** Receives each line that the API and the worker print. */
   onOutputLine?: (line: string) => void;

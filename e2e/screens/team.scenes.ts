@@ -81,7 +81,7 @@ for (const [name, response] of [
 ] as const) {
   test(`team ${name}`, async ({ company, openPhone, capture }) => {
     const phone = await openPhone(company.admin, {
-      beforeLaunch: launching => launching.interceptApi(/\/team$/, response),
+      beforeLaunch: newPhone => newPhone.interceptApi(/\/team$/, response),
     });
     await phone.openTab(phone.t('common.tabs.team'));
     await capture(phone, name);

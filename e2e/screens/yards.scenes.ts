@@ -52,9 +52,9 @@ test('yard list without data', async ({ company, openPhone, capture }) => {
     ['empty', null],
   ] as const) {
     const phone = await openPhone(company.admin, {
-      beforeLaunch: async launching => {
+      beforeLaunch: async newPhone => {
         if (status) {
-          await launching.interceptApi(/\/yards/, status);
+          await newPhone.interceptApi(/\/yards/, status);
         }
       },
     });

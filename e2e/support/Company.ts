@@ -2,12 +2,12 @@ import type { AxiosInstance } from 'axios';
 
 import type { IssueType, Job, JobDetail, PhotoKind, Route, Yard } from '@typings/api';
 import { getDateInZone, MINUTE_MS } from '@utils/dates';
+import { METERS_PER_DEGREE_LATITUDE } from '@utils/distance';
 import { createId, getRouteId } from '@utils/ids';
 
 import { type Account, createEmail, PASSWORD, requestAccount } from './accounts';
 import { createSampleYard } from './sampleYards';
 
-const METERS_PER_DEGREE_LATITUDE = 111_195;
 const TIME_ZONES = [
   'America/Chicago',
   'America/Sao_Paulo',

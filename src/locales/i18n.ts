@@ -1,11 +1,12 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
+import type { Language } from '@typings/api';
+
 import en from './en.json';
 import es from './es.json';
 
 export const LANGUAGES = ['en', 'es'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -26,7 +26,7 @@ export interface Timeouts {
 
 export const DEFAULT_TIMEOUTS: Timeouts = { requestMs: 20_000, transferMs: 180_000 };
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   apiUrl: string;
   timeouts: Timeouts;
   device: Pick<DeviceServices, 'files' | 'transfer'>;

@@ -81,7 +81,7 @@ export function createRuntime({
   }
 
   /** A locked keychain or a failed read means neither "signed out" nor "empty queue". */
-  async function restore(attemptCount: number): Promise<void> {
+  async function restoreState(attemptCount: number): Promise<void> {
     try {
       await applyPreferences((await appStorage.read('preferences')) ?? {});
       await serverClock.restoreOffset();
@@ -92,7 +92,7 @@ export function createRuntime({
         // Nothing is deleted. A new sign-in replaces the tokens and opens the same queue.
         store.dispatch(signedOut('session_expired'));
       } else {
-        const retry = (): Promise<void> => restore(attemptCount + 1);
+        const retry = (): Promise<void> => restoreState(attemptCount + 1);
         cancelRestoreRetry = device.clock.setTimer(retry, RESTORE_RETRY_DELAY_MS);
       }
     }
@@ -104,7 +104,7 @@ export function createRuntime({
     queryClient,
     session,
     store,
-    start: () => restore(1),
+    start: () => restoreState(1),
 
     async stop() {
       cancelRestoreRetry?.();

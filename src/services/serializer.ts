@@ -1,4 +1,4 @@
-export type Serializer = <T>(task: () => Promise<T>) => Promise<T>;
+type Serializer = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that runs each task after the earlier ones have settled. */
 export function createSerializer(): Serializer {

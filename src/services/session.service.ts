@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { Language, Schemas, Session, TeamMember } from '@typings/api';
+import type { Language, Schemas, Session } from '@typings/api';
 
 export async function refreshAccessToken(
   api: AxiosInstance,
@@ -24,8 +24,4 @@ export async function putPushToken(api: AxiosInstance, pushToken: string): Promi
 
 export async function updateLanguage(api: AxiosInstance, language: Language): Promise<void> {
   await api.patch('/auth/me', { language });
-}
-
-export async function fetchTeam(api: AxiosInstance): Promise<TeamMember[]> {
-  return (await api.get<{ items: TeamMember[] }>('/team')).data.items;
 }

@@ -59,11 +59,11 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     }
   }
 
-  async function open(session: Session, tokens: AuthTokens): Promise<void> {
+  async function openSession(session: Session, tokens: AuthTokens): Promise<void> {
     // Each sign-in has its own client, so a late request never carries another user's token.
     const isCurrent = (): boolean => current?.tokens === tokens;
     const credentials = createCredentials(anonymousApi, tokens, reason => {
-      serialize(async () => (isCurrent() ? close(reason) : undefined)).catch(error =>
+      serialize(async () => (isCurrent() ? closeSession(reason) : undefined)).catch(error =>
         device.crashReporter.captureError(error),
       );
     });
@@ -86,7 +86,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     store.dispatch(signedIn());
   }
 
-  async function close(reason: SignOutReason | null): Promise<void> {
+  async function closeSession(reason: SignOutReason | null): Promise<void> {
     if (!current) {
       return;
     }
@@ -108,7 +108,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   return {
     getEngine: () => current?.engine ?? null,
     updateSession,
-    signOut: () => serialize(() => close(null)),
+    signOut: () => serialize(() => closeSession(null)),
     suspend: () => serialize(async () => current?.engine.stop()),
 
     restore: () =>
@@ -117,7 +117,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         const session = await appStorage.read('session');
         const tokens = session && (await device.tokenStorage.load());
         if (session && tokens) {
-          await open(session, tokens);
+          await openSession(session, tokens);
         } else {
           store.dispatch(signedOut(null));
         }
@@ -125,12 +125,12 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
     startSession: ({ accessToken, refreshToken, user, organization }) =>
       serialize(async () => {
-        await close(null);
+        await closeSession(null);
         // In this order, a crash cannot pair one user's session with another's tokens.
         await appStorage.write('session', null);
         await device.tokenStorage.save({ accessToken, refreshToken });
         await appStorage.write('session', { user, organization });
-        await open({ user, organization }, { accessToken, refreshToken });
+        await openSession({ user, organization }, { accessToken, refreshToken });
       }),
   };
 }

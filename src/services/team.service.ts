@@ -1,8 +1,12 @@
 import type { AxiosInstance } from 'axios';
 
-import type { Organization, Schemas } from '@typings/api';
+import type { Organization, Schemas, TeamMember } from '@typings/api';
 
 export type Invite = Schemas['Invite'];
+
+export async function fetchTeam(api: AxiosInstance): Promise<TeamMember[]> {
+  return (await api.get<{ items: TeamMember[] }>('/team')).data.items;
+}
 
 export async function createInvite(
   api: AxiosInstance,

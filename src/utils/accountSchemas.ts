@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { parseAppLink } from '@navigation/links';
 
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 export const MIN_PASSWORD_LENGTH = 8;
 /** The limit of bcrypt. */
 const MAX_PASSWORD_BYTES = 72;

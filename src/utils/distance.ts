@@ -1,6 +1,7 @@
 export type Coordinates = { lat: number; lng: number };
 
 const EARTH_RADIUS_M = 6_371_000;
+export const METERS_PER_DEGREE_LATITUDE = 111_195;
 
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -25,9 +26,9 @@ export function toCoordinates(point: {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }
 
-type Pin = { lat: number | null; lng: number | null; isPinConfirmed: boolean };
+type PinFields = { lat: number | null; lng: number | null; isPinConfirmed: boolean };
 
 /** Returns null for an unconfirmed pin, which can be a postal code's centroid. */
-export function getConfirmedPin(yard: Pin): Coordinates | null {
+export function getConfirmedPin(yard: PinFields): Coordinates | null {
   return yard.isPinConfirmed ? toCoordinates(yard) : null;
 }

@@ -6,7 +6,7 @@ import { getMinutesBetween } from './dates';
 import type { Formatters } from './format';
 import { listJobFixes, MAX_ACCURACY_M } from './jobEvidence';
 
-export type FlagDescription = { title: string; message: string };
+type FlagDescription = { title: string; message: string };
 
 type TextContext = { t: TFunction; formatMeters: Formatters['formatMeters'] };
 

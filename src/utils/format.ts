@@ -24,7 +24,7 @@ const DATE_STYLES = {
   weekdayShort: { weekday: 'short' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export type Formatters = {
   formatDate: (date: IsoDate, style?: DateStyle) => string;

@@ -1,6 +1,6 @@
 import type { Job, JobYard } from '@typings/api';
 
-import { getDistanceM, toCoordinates, type Coordinates } from './distance';
+import { type Coordinates, getConfirmedPin, getDistanceM, toCoordinates } from './distance';
 
 /** The server flags a fix whose accuracy is worse than this. */
 export const MAX_ACCURACY_M = 100;
@@ -61,7 +61,7 @@ export function suggestPin(job: Job, yard: YardPin): JobFix | null {
   const reliableFixes = listJobFixes(job)
     .filter(fix => !fix.isMocked && getAccuracyM(fix) <= MAX_ACCURACY_M)
     .sort((a, b) => getAccuracyM(a) - getAccuracyM(b));
-  const pin = yard.isPinConfirmed ? toCoordinates(yard) : null;
+  const pin = getConfirmedPin(yard);
   const isPinCorrect = pin && reliableFixes.some(fix => getDistanceM(pin, fix) <= yard.radiusM);
   return isPinCorrect ? null : (reliableFixes[0] ?? null);
 }

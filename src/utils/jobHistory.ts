@@ -1,6 +1,6 @@
 import type { JobDetail, JobEvent } from '@typings/api';
 
-export type HistoryEntry = Pick<JobEvent, 'type' | 'occurredAt' | 'skipReason'> & {
+type HistoryEntry = Pick<JobEvent, 'type' | 'occurredAt' | 'skipReason'> & {
   actorName: string | null;
 };
 

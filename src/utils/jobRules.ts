@@ -9,7 +9,7 @@ export const MAX_PHOTO_COUNT = 10;
 const REQUIRED_PHOTO_KINDS = ['before', 'after'] as const;
 
 export type RequiredPhotoKind = (typeof REQUIRED_PHOTO_KINDS)[number];
-export type ProofStep = 'start' | 'complete';
+type ProofStep = 'start' | 'complete';
 
 type Photos = readonly Pick<Photo, 'kind'>[];
 

@@ -6,7 +6,7 @@ export type RouteChange = Pick<RouteWrite, 'mowerId' | 'date' | 'yardIds' | 'rem
 /** A null field keeps each job's own value. */
 export type MoveTarget = { mowerId: string | null; date: string | null };
 
-export type MoveBlocker = 'inactive_mower' | 'skipped_on_target' | 'route_full';
+type MoveBlocker = 'inactive_mower' | 'skipped_on_target' | 'route_full';
 
 export type JobMove = {
   movedJobs: Job[];

@@ -2,8 +2,8 @@ import type { Schemas } from '@typings/api';
 
 import { getWeekStart, type IsoDate } from './dates';
 
-export type ChartUnit = 'day' | 'week' | 'month';
-export type ChartBar = { firstDate: IsoDate; count: number };
+type ChartUnit = 'day' | 'week' | 'month';
+type ChartBar = { firstDate: IsoDate; count: number };
 
 const MAX_DAILY_DAY_COUNT = 31;
 const MAX_WEEKLY_DAY_COUNT = 210;

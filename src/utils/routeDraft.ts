@@ -7,7 +7,7 @@ export const MAX_STOPS_PER_ROUTE = 100;
  * Unsaved edits, held apart from the saved route so that a route that loads or changes during the
  * edit is combined with them instead of overwritten.
  */
-export type EditorDraft = {
+type EditorDraft = {
   addedYardIds: string[];
   removedYardIds: string[];
   /** Stops that are not listed follow the listed ones. */

@@ -3,7 +3,7 @@
  * perturb with a seeded double bridge, repeat. The module has no imports, so it runs on its own.
  */
 
-export type OrderOptions = { isRoundTrip: boolean };
+type OrderOptions = { isRoundTrip: boolean };
 
 /** A cycle through every node. `positions[node]` is that node's index in `nodes`. */
 type Tour = { nodes: number[]; positions: number[] };

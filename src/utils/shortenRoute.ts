@@ -2,7 +2,7 @@ import { getDistanceM } from '@utils/distance';
 import { isStopUnstarted, type Stop } from '@utils/routeDraft';
 import { findShortestOrderAsync } from '@utils/routeOptimizer';
 
-export type LocatedStop = Stop & { lat: number; lng: number };
+type LocatedStop = Stop & { lat: number; lng: number };
 
 export function isStopLocated(stop: Stop): stop is LocatedStop {
   return stop.lat !== null && stop.lng !== null;

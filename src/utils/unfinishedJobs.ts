@@ -1,6 +1,7 @@
 import type { Job, Route } from '@typings/api';
 
 import { compareDates } from './compare';
+import { isJobOpen } from './routeProgress';
 
 /**
  * Returns the jobs that keep a yard from being archived, earliest first. `routes` include queued
@@ -12,6 +13,6 @@ export function listUnfinishedJobs(yardId: string, routes: Route[], serverJobs: 
     ...routes.flatMap(route => route.jobs),
     ...serverJobs.filter(job => !routeIds.has(job.routeId)),
   ]
-    .filter(job => job.yardId === yardId && ['scheduled', 'in_progress'].includes(job.status))
+    .filter(job => job.yardId === yardId && isJobOpen(job))
     .sort((first, second) => compareDates(first.date, second.date));
 }

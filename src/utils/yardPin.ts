@@ -3,7 +3,7 @@ import type { Schemas, Yard } from '@typings/api';
 import { getDistanceM, toCoordinates, type Coordinates } from './distance';
 
 /** Where a pin's position comes from. Only `user` and `address` locate the property. */
-export type PinSource = 'user' | 'address' | 'postal_code' | 'city' | 'approximate' | 'old_address';
+type PinSource = 'user' | 'address' | 'postal_code' | 'city' | 'approximate' | 'old_address';
 
 export type Pin = Coordinates & { source: PinSource };
 

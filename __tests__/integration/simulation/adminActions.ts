@@ -7,7 +7,7 @@ import type { Phone } from '../support/phone';
 import type { ExpectedState } from './expectedState';
 import { selectChoice, type Step } from './steps';
 
-export type RouteKey = Pick<RouteDraft, 'mowerId' | 'date'>;
+type RouteKey = Pick<RouteDraft, 'mowerId' | 'date'>;
 
 /** Does one thing that the admin's screens offer. An action is recorded once the app confirms it. */
 export async function actAsAdmin(

@@ -1,6 +1,6 @@
 import { routeAxiosRequests } from '../../../dev/fakes/routeAxiosRequests';
 
-export type InterceptedRequest = {
+type InterceptedRequest = {
   /** The method and path, such as `PUT /jobs/123`. */
   endpoint: string;
   headers: Headers;

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@services/device/types';
+import { METERS_PER_DEGREE_LATITUDE } from '@utils/distance';
 
-const METERS_PER_DEGREE = 111_195;
 const MIN_METERS_PER_PIXEL = 1.2;
 const FIT_PADDING_PX = 20;
 
@@ -10,17 +10,17 @@ export type Camera = { center: Coordinates; metersPerPixel: number };
 
 /** Rounds the latitude, so that the street grid stays in place while the camera moves. */
 function getMetersPerDegreeLongitude({ lat }: Coordinates): number {
-  return METERS_PER_DEGREE * Math.cos((Math.round(lat) * Math.PI) / 180);
+  return METERS_PER_DEGREE_LATITUDE * Math.cos((Math.round(lat) * Math.PI) / 180);
 }
 
 /** Returns meters east and south of latitude 0, longitude 0, at the scale of `reference`. */
 export function toMeters({ lat, lng }: Coordinates, reference: Coordinates): Point {
-  return { x: lng * getMetersPerDegreeLongitude(reference), y: -lat * METERS_PER_DEGREE };
+  return { x: lng * getMetersPerDegreeLongitude(reference), y: -lat * METERS_PER_DEGREE_LATITUDE };
 }
 
 export function moveCoordinates(origin: Coordinates, offsetM: Point): Coordinates {
   return {
-    lat: origin.lat - offsetM.y / METERS_PER_DEGREE,
+    lat: origin.lat - offsetM.y / METERS_PER_DEGREE_LATITUDE,
     lng: origin.lng + offsetM.x / getMetersPerDegreeLongitude(origin),
   };
 }

@@ -9,7 +9,7 @@ import { AppText } from '@components/common/AppText';
 import { Avatar } from '@components/common/Avatar';
 import { Card } from '@components/common/Card';
 import { StatusTag } from '@components/common/StatusTag';
-import { ISSUE_ICONS } from '@components/jobs/issueIcons';
+import { IssueTag } from '@components/jobs/IssueTag';
 import { RouteProgressBar } from '@components/jobs/RouteProgressBar';
 import { Column, Row } from '@components/layout/Stack';
 import { useFormatters } from '@hooks/useFormatters';
@@ -85,14 +85,13 @@ export const RouteCard = memo(function RouteCardView({
         {isDeactivated && (
           <StatusTag icon={UserX} tone="accent" label={t('home.route.deactivated')} />
         )}
-        {issueTypes.map(type => {
-          const issueCount = openIssues.filter(issue => issue.type === type).length;
-          const label = joinDetails(
-            t(`common.issueType.${type}`),
-            issueCount > 1 && `${issueCount}`,
-          );
-          return <StatusTag key={type} icon={ISSUE_ICONS[type]} tone="accent" label={label} />;
-        })}
+        {issueTypes.map(type => (
+          <IssueTag
+            key={type}
+            type={type}
+            count={openIssues.filter(issue => issue.type === type).length}
+          />
+        ))}
         {counts.flagged > 0 && (
           <StatusTag
             icon={Flag}

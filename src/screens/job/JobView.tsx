@@ -21,7 +21,7 @@ import { isJobOpen } from '@utils/routeProgress';
 import { IssueSheet } from './IssueSheet';
 import { JobActivity } from './JobActivity';
 import { JobHeader } from './JobHeader';
-import { JobOutcome } from './JobOutcome';
+import { JobOutcomeCallout } from './JobOutcomeCallout';
 import { JobPhotos } from './JobPhotos';
 import { NoteSheet } from './NoteSheet';
 import { ProofStepDialog } from './ProofStepDialog';
@@ -69,7 +69,7 @@ export function JobView({ job, issueDraft }: JobViewProps): JSX.Element {
 
   return (
     <Screen hero={<JobHeader job={job} />} footer={footer}>
-      <JobOutcome job={job} />
+      <JobOutcomeCallout job={job} />
       <JobPhotos job={job} camera={camera} />
       {job.status !== 'completed' && (
         <ListGroup>

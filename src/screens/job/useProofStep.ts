@@ -15,7 +15,7 @@ import { findMissingPhotoKind, type RequiredPhotoKind } from '@utils/jobRules';
 
 import type { PermissionProblem } from './PermissionModal';
 
-export type ProofStepPrompt =
+type ProofStepPrompt =
   | { type: 'permission'; problem: PermissionProblem }
   | { type: 'other_job'; job: Job }
   | { type: 'missing_photo'; kind: RequiredPhotoKind }

@@ -82,7 +82,7 @@ export function ReportFilters({
           allLabel={t('reports.filters.allMowers')}
           choices={members
             .filter(member => member.status !== 'invited')
-            .map(member => ({ id: member.id, name: member.displayName ?? member.email }))}
+            .map(member => ({ id: member.id, name: member.displayName }))}
           selected={mower}
           onClose={closeSheet}
           onSelect={choice => updateSelection({ mower: choice })}

@@ -11,7 +11,7 @@ import type { ReportFilter } from '@services/report.service';
 import { exportCsv } from '@services/reportExport/exportCsv';
 import { exportPdf, type PdfProgress } from '@services/reportExport/exportPdf';
 
-export type ExportFormat = 'csv' | 'pdf';
+type ExportFormat = 'csv' | 'pdf';
 
 /** `progress` is null until the first jobs of a PDF are ready, and always for a CSV. */
 export type ExportStatus = { format: ExportFormat; progress: PdfProgress | null };

@@ -10,7 +10,7 @@ import { formatDateRange, getPresetRange, type RangePreset } from '@utils/report
 
 export type NamedChoice = { id: string; name: string };
 
-export type ReportSelection = {
+type ReportSelection = {
   /** A preset follows the date as it changes. */
   period: RangePreset | DateRange;
   mower: NamedChoice | null;

@@ -12,7 +12,7 @@ import { PhotoThumbnail } from '@components/proof/PhotoThumbnail';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useSelection } from '@hooks/useSelection';
-import { sortPhotos } from '@utils/comparedPhotos';
+import { getLatestPhotoId } from '@utils/comparedPhotos';
 import { getMinutesBetween } from '@utils/dates';
 import type { FirstVisit } from '@utils/firstVisits';
 import { getFirstName, getStreetLine, joinDetails } from '@utils/format';
@@ -73,7 +73,7 @@ export function FirstVisitsSheet({ visits, onClose }: FirstVisitsSheetProps): JS
               formatDate(job.date, 'short'),
               formatMinutes(getMinutesBetween(job.startedAt, job.completedAt)),
             )}
-            leading={<PhotoThumbnail photoId={sortPhotos(job.photos).pop()?.id ?? null} />}
+            leading={<PhotoThumbnail photoId={getLatestPhotoId(job.photos)} />}
             selection={{ role: 'checkbox', isSelected: !excludedIds.includes(job.id) }}
             onPress={() => toggleId(job.id)}
           />

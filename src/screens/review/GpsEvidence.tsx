@@ -10,7 +10,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import type { MapMarker } from '@services/device/types';
 import type { Job } from '@typings/api';
 import { getMinutesBetween } from '@utils/dates';
-import { toCoordinates } from '@utils/distance';
+import { getConfirmedPin } from '@utils/distance';
 import { getMarkerSide, listJobFixes, type JobFix } from '@utils/jobEvidence';
 
 /** Where the job was started and completed, against the yard's pin and radius at that time. */
@@ -22,7 +22,7 @@ export function GpsEvidence({ job }: { job: Job }): JSX.Element | null {
   }
 
   const fixes = listJobFixes(job);
-  const pin = job.yard.isPinConfirmed ? toCoordinates(job.yard) : null;
+  const pin = getConfirmedPin(job.yard);
   const markers = fixes.map((fix): MapMarker => ({
     id: fix.moment,
     lat: fix.lat,

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/buttons/Button';
 import { StatusTag } from '@components/common/StatusTag';
-import { ISSUE_ICONS } from '@components/jobs/issueIcons';
+import { IssueTag } from '@components/jobs/IssueTag';
 import { Row } from '@components/layout/Stack';
 import { ListItem } from '@components/lists/ListItem';
 import { PhotoThumbnail } from '@components/proof/PhotoThumbnail';
@@ -16,7 +16,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useToday } from '@hooks/useToday';
 import { spacing } from '@theme/metrics';
 import type { Job } from '@typings/api';
-import { sortPhotos } from '@utils/comparedPhotos';
+import { getLatestPhotoId } from '@utils/comparedPhotos';
 import { capitalizeText, getFirstName, joinDetails } from '@utils/format';
 import { hasReviewReason, listOpenIssues } from '@utils/reviewReasons';
 
@@ -42,17 +42,12 @@ export function ReviewJobRow({ job, onPress, onAction }: ReviewJobRowProps): JSX
       <ListItem
         title={name}
         subtitle={joinDetails(capitalizeText(formatDate(job.date)), getFirstName(job.mowerName))}
-        leading={<PhotoThumbnail photoId={sortPhotos(job.photos).pop()?.id ?? null} />}
+        leading={<PhotoThumbnail photoId={getLatestPhotoId(job.photos)} />}
         onPress={onPress}
       >
         <Row gap="xs" isWrapping>
           {listOpenIssues(job).map(({ id, type }) => (
-            <StatusTag
-              key={id}
-              icon={ISSUE_ICONS[type]}
-              tone="accent"
-              label={t(`common.issueType.${type}`)}
-            />
+            <IssueTag key={id} type={type} />
           ))}
           {flagReasons.map(reason => (
             <StatusTag

@@ -9,6 +9,7 @@ import {
   EMPTY_DRAFT,
   findRoute,
   getStops,
+  getStopYardIds,
   hasChanges,
   removeYards,
   type Stop,
@@ -49,7 +50,7 @@ export function useRouteDraft(mowerId: string, date: IsoDate): RouteDraftState {
     removeStop: yardId => setDraft(current => removeYards(current, [yardId])),
     setOrder,
     async saveDraft() {
-      const yardIds = stops.map(stop => stop.yardId);
+      const yardIds = getStopYardIds(stops);
       const removedYardIds = jobs.map(job => job.yardId).filter(id => !yardIds.includes(id));
       await saveRoute({ mowerId, date, yardIds, removedYardIds });
     },

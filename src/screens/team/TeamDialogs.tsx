@@ -13,14 +13,17 @@ import type { OpenTeamDialog, TeamDialog } from './teamDialog';
 type TeamDialogsProps = { dialog: TeamDialog; onOpen: OpenTeamDialog };
 
 export function TeamDialogs({ dialog, onOpen }: TeamDialogsProps): JSX.Element {
-  const close = (): void => onOpen(null);
+  const closeDialog = (): void => onOpen(null);
   switch (dialog.kind) {
     case 'invite':
       return (
-        <InviteSheet onSent={invite => onOpen({ kind: 'inviteSent', invite })} onClose={close} />
+        <InviteSheet
+          onSent={invite => onOpen({ kind: 'inviteSent', invite })}
+          onClose={closeDialog}
+        />
       );
     case 'inviteSent':
-      return <InviteSentSheet invite={dialog.invite} onClose={close} />;
+      return <InviteSentSheet invite={dialog.invite} onClose={closeDialog} />;
     case 'menu':
       return <MemberMenu member={dialog.member} onOpen={onOpen} />;
     case 'deactivate':
@@ -28,7 +31,7 @@ export function TeamDialogs({ dialog, onOpen }: TeamDialogsProps): JSX.Element {
     case 'moveJobs':
       return <MoveMemberJobs member={dialog.member} onOpen={onOpen} />;
     case 'reassignYards':
-      return <ReassignYardsSheet member={dialog.member} onClose={close} />;
+      return <ReassignYardsSheet member={dialog.member} onClose={closeDialog} />;
     default:
       return <MemberActionModal action={dialog.kind} member={dialog.member} onOpen={onOpen} />;
   }

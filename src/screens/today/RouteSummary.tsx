@@ -17,13 +17,13 @@ type RouteSummaryProps = { jobs: Job[] };
 
 export function RouteSummary({ jobs }: RouteSummaryProps): JSX.Element {
   const { t } = useTranslation();
-  const { pendingCount, failedCount } = useSyncStatus();
+  const { pendingCount } = useSyncStatus();
   const counts = countJobs(jobs);
   const totalMinutes = jobs.reduce(
     (sum, job) => sum + (getMinutesBetween(job.startedAt, job.completedAt) ?? 0),
     0,
   );
-  const hasUnsentItems = pendingCount + failedCount > 0;
+  const hasUnsentItems = pendingCount > 0;
 
   return (
     <Card variant="raised">

@@ -17,7 +17,7 @@ export interface FixOptions {
   onProgress?: (progress: FixProgress) => void;
 }
 
-export type FixResult =
+type FixResult =
   | { status: 'fixed'; fix: LocationFix }
   | { status: 'no_fix' | 'cancelled' | 'denied' | 'services_off' };
 

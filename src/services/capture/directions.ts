@@ -1,13 +1,10 @@
 import type { Destination } from '@services/device/types';
+import type { JobYard } from '@typings/api';
+import { getConfirmedPin } from '@utils/distance';
 
-interface YardLocation {
-  address: string;
-  lat: number | null;
-  lng: number | null;
-  isPinConfirmed: boolean;
-}
+type YardLocation = Pick<JobYard, 'address' | 'lat' | 'lng' | 'isPinConfirmed'>;
 
 /** An unconfirmed pin can be a postal code's centroid, so the address is the safer destination. */
-export function getDestination({ address, lat, lng, isPinConfirmed }: YardLocation): Destination {
-  return isPinConfirmed && lat !== null && lng !== null ? { lat, lng } : { address };
+export function getDestination(yard: YardLocation): Destination {
+  return getConfirmedPin(yard) ?? { address: yard.address };
 }

@@ -31,11 +31,11 @@ export interface ProofPhoto extends Pick<CaptureRequest, 'jobId' | 'kind'> {
 }
 
 /** `unavailable`: the camera didn't open. `failed`: the photo could not be stored. */
-export type CaptureResult =
+type CaptureResult =
   | { status: 'captured'; photo: ProofPhoto }
   | { status: 'cancelled' | 'denied' | 'blocked' | 'unavailable' | 'failed' };
 
-export interface InterruptedCapture {
+interface InterruptedCapture {
   request: CaptureRequest;
   /** Null when the app died before the shutter was pressed. */
   photo: ProofPhoto | null;

@@ -8,6 +8,7 @@ import {
   type ReportFilter,
   type ReportRow,
 } from '@services/report.service';
+import { splitIntoChunks } from '@utils/chunks';
 
 import { createThumbnailPath, getReportPath } from './paths';
 import { renderPdfDocument, type PdfDocument, type PdfHeading } from './pdfDocument';
@@ -23,7 +24,7 @@ const UNAVAILABLE_PHOTO_CODES = ['not_found', 'storage_unavailable'];
 
 export type PdfProgress = { finishedJobCount: number; jobCount: number };
 
-export type PdfExport = Pick<DeviceServices, 'files' | 'pdf'> &
+type PdfExport = Pick<DeviceServices, 'files' | 'pdf'> &
   Pick<PdfDocument, 't' | 'formatters'> & {
     http: HttpClient;
     filter: ReportFilter;
@@ -31,12 +32,6 @@ export type PdfExport = Pick<DeviceServices, 'files' | 'pdf'> &
     signal: AbortSignal;
     onProgress: (progress: PdfProgress) => void;
   };
-
-function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) {

@@ -64,7 +64,7 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
   const openRefreshes = new Set<Acknowledgement[]>();
 
   /** Shows `data`, then stores the records that differ from the stored ones. */
-  async function commit(data: ServerData): Promise<void> {
+  async function commitData(data: ServerData): Promise<void> {
     store.dispatch(serverDataChanged(data));
     const changedTables = TABLE_NAMES.filter(name => data[name] !== storedData[name]);
     const previous = listRecords(storedData, changedTables);
@@ -86,10 +86,12 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
       // Unlike the queue, an unreadable cache can be fetched again, so it does not stop the launch.
       storedData = await readServerData(storage).catch(() => EMPTY_SERVER_DATA);
       const { items } = store.getState().sync;
-      await commit(firstDate === null ? storedData : pruneServerData(storedData, items, firstDate));
+      await commitData(
+        firstDate === null ? storedData : pruneServerData(storedData, items, firstDate),
+      );
     },
 
-    update: change => storage.runExclusive(() => commit(change(store.getState().serverData))),
+    update: change => storage.runExclusive(() => commitData(change(store.getState().serverData))),
 
     async refresh({ fetch, apply, onStored }) {
       const laterWrites: Acknowledgement[] = [];
@@ -110,7 +112,7 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
             laterWrites.forEach(write => applyAcknowledgement(draft, write, getUser()));
           });
           const after = replaceEqualDeep(before, merged);
-          await commit(after);
+          await commitData(after);
           onStored?.({ before, after, isExact: merged === received }, response);
         });
       } finally {
@@ -121,7 +123,7 @@ export function createCache({ store, storage, getUser }: SyncContext): Cache {
     acknowledge: acknowledgement =>
       storage.runExclusive(() => {
         openRefreshes.forEach(laterWrites => laterWrites.push(acknowledgement));
-        return commit(
+        return commitData(
           createNextState(store.getState().serverData, draft =>
             applyAcknowledgement(draft, acknowledgement, getUser()),
           ),

@@ -22,7 +22,7 @@ import { createRouteNotifier } from './routeNotifier';
 import { discardItem, retryFailedItems, retryItem, retryWithoutPhoto } from './rules/discard';
 import { getPrefetchRange } from './rules/retention';
 import { createSyncLoop } from './syncLoop';
-import { createSyncStatus } from './syncStatus';
+import { createSyncStatusRecorder } from './syncStatus';
 import type { SyncItem } from './types';
 import { createWrites } from './writes';
 import type { Writes } from './writes';
@@ -65,9 +65,9 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
   const notifier = createRouteNotifier(context, options.i18n);
   const queries = createQueries(context, cache, notifier.addChangedDates);
   const registerDevice = createDeviceRegistration(context);
-  const loop = createSyncLoop(device, { runPass, pull });
+  const loop = createSyncLoop(device, { runPass, runPull });
   const { isStopped } = loop;
-  const status = createSyncStatus(context, isStopped);
+  const status = createSyncStatusRecorder(context, isStopped);
   const backoff = createBackoff(device.clock, requestSync);
   const sender = createQueueSender(context, {
     backoff,
@@ -80,7 +80,7 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
 
   const getRange = (): DateRange => getPrefetchRange(getToday(), getUser().role);
 
-  async function pull(): Promise<void> {
+  async function runPull(): Promise<void> {
     try {
       await pullServerData(context, { cache, queries, onSession: options.onSession });
     } catch (error) {
@@ -102,7 +102,7 @@ export function createSyncEngine(context: SyncContext, options: EngineOptions): 
     try {
       await sender.drainQueue();
       if (!isStopped()) {
-        await pull();
+        await runPull();
       }
       if (areJobQueriesStale) {
         areJobQueriesStale = false;

@@ -30,7 +30,7 @@ export function createPhotoCache(context: SyncContext): PhotoCache {
   const getCachePath = (photoId: string, size: PhotoSize): FilePath =>
     `${directory}/${photoId}-${size}.jpg`;
 
-  async function download(photoId: string, size: PhotoSize): Promise<FilePath> {
+  async function downloadToCache(photoId: string, size: PhotoSize): Promise<FilePath> {
     const path = getCachePath(photoId, size);
     await downloadPhoto(http, photoId, size, path);
     // A captive portal's page must not stay cached as the photo.
@@ -55,7 +55,7 @@ export function createPhotoCache(context: SyncContext): PhotoCache {
     // react-query merges concurrent downloads of one file.
     return queryClient.fetchQuery({
       queryKey: ['photoDownload', photoId, size],
-      queryFn: () => download(photoId, size),
+      queryFn: () => downloadToCache(photoId, size),
     });
   }
 

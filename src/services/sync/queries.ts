@@ -1,7 +1,7 @@
 import { fetchJob, fetchReviewJobs } from '@services/job.service';
 import { fetchRoutes } from '@services/route.service';
 import type { RouteList } from '@services/route.service';
-import { fetchTeam } from '@services/session.service';
+import { fetchTeam } from '@services/team.service';
 import { fetchYards } from '@services/yard.service';
 import type { VersionedResponse } from '@services/httpClient';
 import type { DateRange, Yard } from '@typings/api';

@@ -11,7 +11,7 @@ import { selectItemsToSend } from './rules/sendOrder';
 import { sendItem } from './sendItem';
 import type { Acknowledgement, SyncItem } from './types';
 
-export interface QueueSender {
+interface QueueSender {
   /**
    * Sends queued items until each one is acknowledged, delayed or blocked. Overlapping calls share
    * the requests in flight. Never rejects.

@@ -9,7 +9,7 @@ const ROUTE_NOTIFICATION_ID = 'route-changed';
 /** Changes that follow each other within this delay, as in a planned week, share a notification. */
 export const NOTIFICATION_DELAY_MS = 3_000;
 
-export interface RouteNotifier {
+interface RouteNotifier {
   addChangedDates(dates: string[]): void;
   stop(): void;
 }

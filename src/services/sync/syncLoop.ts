@@ -2,7 +2,7 @@ import type { DeviceServices, Unsubscribe } from '@services/device/types';
 
 export const POLL_INTERVAL_MS = 60_000;
 
-export interface SyncLoop {
+interface SyncLoop {
   /** Resolves after a pass that began after this call. Never rejects. */
   requestPass(): Promise<void>;
   isStopped(): boolean;
@@ -12,13 +12,13 @@ export interface SyncLoop {
 interface SyncTasks {
   runPass(): Promise<void>;
   /** Runs instead of a polled pass while an earlier pass is still uploading. Must not reject. */
-  pull(): Promise<void>;
+  runPull(): Promise<void>;
 }
 
 /** Runs `runPass` on request and every 60 s while the app is active, never twice at once. */
 export function createSyncLoop(
   { appState, clock, crashReporter }: DeviceServices,
-  { runPass, pull }: SyncTasks,
+  { runPass, runPull }: SyncTasks,
 ): SyncLoop {
   let lastPass = Promise.resolve();
   let waitingPass: Promise<void> | null = null;
@@ -28,13 +28,13 @@ export function createSyncLoop(
 
   function schedulePoll(): void {
     cancelPoll?.();
-    cancelPoll = clock.setTimer(poll, POLL_INTERVAL_MS);
+    cancelPoll = clock.setTimer(handlePollTimer, POLL_INTERVAL_MS);
   }
 
-  function poll(): void {
+  function handlePollTimer(): void {
     schedulePoll();
     if (appState.isActive()) {
-      void (isPassRunning ? pull() : requestPass());
+      void (isPassRunning ? runPull() : requestPass());
     }
   }
 

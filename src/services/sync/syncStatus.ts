@@ -8,7 +8,7 @@ import { CACHE_PREFIX } from './userStorage';
 type StatusFields = Pick<SyncState, 'isOnline' | 'isSyncing' | 'lastSyncedAt'>;
 
 /** What the screens show about the connection and the last pull. */
-export interface SyncStatus {
+interface SyncStatusRecorder {
   /** Resolves to the first date that the last pull loaded, or null when there was none. */
   load(): Promise<string | null>;
   update(change: Partial<StatusFields>): void;
@@ -18,10 +18,10 @@ export interface SyncStatus {
 
 const STATUS_PREFIX = `${CACHE_PREFIX}status/`;
 
-export function createSyncStatus(
+export function createSyncStatusRecorder(
   { device, storage, store }: SyncContext,
   isStopped: () => boolean,
-): SyncStatus {
+): SyncStatusRecorder {
   function update(change: Partial<StatusFields>): void {
     if (!isStopped()) {
       store.dispatch(syncStateChanged(change));

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tansta
 import { useApi } from '@hooks/useApi';
 import { useRoutes } from '@hooks/useRoutes';
 import { useToday } from '@hooks/useToday';
-import { fetchUnfinishedJobs, fetchYardJobs } from '@services/yardJobs.service';
+import { fetchUnfinishedJobs, fetchYardJobs } from '@services/job.service';
 import type { Job } from '@typings/api';
 import { DAYS_PER_WEEK, shiftDate } from '@utils/dates';
 import { listUnfinishedJobs } from '@utils/unfinishedJobs';

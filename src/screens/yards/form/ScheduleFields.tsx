@@ -73,7 +73,7 @@ function MowerField({ form }: ScheduleFieldsProps): JSX.Element {
           title={t('yards.schedule.mower')}
           options={activeMembers.map(member => ({
             value: member.id,
-            label: member.displayName ?? member.email,
+            label: member.displayName,
           }))}
           value={form.values.mowerId}
           onSelect={mowerId => form.setValue('mowerId', mowerId)}

@@ -28,7 +28,7 @@ import {
 } from '@utils/yardForm';
 import { isPinConfirmed, toPinFields } from '@utils/yardPin';
 
-import { useLatePin } from '../pin/useLatePin';
+import { useDeferredPinSave } from '../pin/useDeferredPinSave';
 import { usePin } from '../pin/usePin';
 import { PinFields } from './PinFields';
 import { ScheduleFields } from './ScheduleFields';
@@ -39,7 +39,7 @@ export function YardForm({ savedYard }: YardFormProps): JSX.Element {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const { saveYard } = useWrites();
-  const saveLatePin = useLatePin();
+  const saveDeferredPin = useDeferredPinSave();
   const initialValues = getInitialValues(savedYard, useToday());
   const schema = useMemo(() => createYardSchema(t), [t]);
   const form = useValidatedForm({ initialValues, schema, onSubmit: saveValues });
@@ -56,7 +56,7 @@ export function YardForm({ savedYard }: YardFormProps): JSX.Element {
       ...toPinFields(pinToSave),
     });
     if (lookupStatus === 'pending') {
-      void saveLatePin({ id, address: address.trim() }, fetchPin());
+      void saveDeferredPin({ id, address: address.trim() }, fetchPin());
     }
     showSnackbar({
       text: t(isPinConfirmed(pinToSave) ? 'yards.form.saved' : 'yards.form.savedWithoutPin'),

@@ -1,4 +1,9 @@
-import { useQuery, useQueryClient, type FetchQueryOptions } from '@tanstack/react-query';
+import {
+  type FetchQueryOptions,
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { useEffect, useState } from 'react';
 
@@ -24,7 +29,6 @@ function createLookup(api: AxiosInstance, address: string): FetchQueryOptions<Ge
     queryKey: ['geocode', address],
     queryFn: () => geocodeAddress(api, address),
     staleTime: STALE_TIME_MS,
-    retry: false,
   };
 }
 
@@ -33,18 +37,18 @@ export function useGeocode(typedAddress: string, { isEnabled }: { isEnabled: boo
   const api = useApi();
   const queryClient = useQueryClient();
   const address = typedAddress.trim().slice(0, MAX_ADDRESS_LENGTH);
-  const [settledAddress, setSettledAddress] = useState(address);
+  const [debouncedAddress, setDebouncedAddress] = useState(address);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledAddress(address), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedAddress(address), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [address]);
 
   const isActive = isEnabled && address !== '';
   const query = useQuery({
-    ...createLookup(api, settledAddress),
-    enabled: isActive && settledAddress === address,
-    placeholderData: previous => previous,
+    ...createLookup(api, debouncedAddress),
+    enabled: isActive && debouncedAddress === address,
+    placeholderData: keepPreviousData,
   });
 
   function fetchResult(): Promise<GeocodeResult | undefined> {
@@ -55,7 +59,7 @@ export function useGeocode(typedAddress: string, { isEnabled }: { isEnabled: boo
     if (!isActive) {
       return 'idle';
     }
-    if (settledAddress !== address || query.isFetching) {
+    if (debouncedAddress !== address || query.isFetching) {
       return 'pending';
     }
     return query.isSuccess ? 'answered' : 'failed';

@@ -1,7 +1,4 @@
+export type { Coordinates } from '@utils/distance';
+
 /** Ends a subscription or cancels a timer. Calling it again has no effect. */
 export type Unsubscribe = () => void;
-
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}

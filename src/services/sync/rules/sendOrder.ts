@@ -5,7 +5,7 @@ import { hasFailed, isRefused } from './retry';
 
 export const MAX_PARALLEL_PHOTOS = 3;
 
-export interface SendState {
+interface SendState {
   sendingIds: ReadonlySet<string>;
   /** The items whose backoff has not elapsed. */
   delayedIds: ReadonlySet<string>;

@@ -1,8 +1,9 @@
 import type { Region } from 'react-native-maps';
 
+import { METERS_PER_DEGREE_LATITUDE } from '@utils/distance';
+
 import type { Coordinates, MapProps } from '../../types';
 
-const METERS_PER_DEGREE_LATITUDE = 111_195;
 const PADDING_FACTOR = 1.5;
 /** About 220 m, which shows a yard with its neighbours. */
 const MIN_SPAN_DEGREES = 0.002;

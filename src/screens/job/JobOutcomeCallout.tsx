@@ -10,7 +10,7 @@ import type { Job } from '@typings/api';
 import { getMinutesBetween } from '@utils/dates';
 import { translateSkipReason } from '@utils/skipReasons';
 
-export function JobOutcome({ job }: { job: Job }): JSX.Element | null {
+export function JobOutcomeCallout({ job }: { job: Job }): JSX.Element | null {
   const { t } = useTranslation();
   const { formatMinutes, formatTime } = useFormatters();
 

@@ -4,13 +4,13 @@ import { selectDisplayedData } from '@store/selectors';
 import type { Yard } from '@typings/api';
 import { toPinFields, type Pin } from '@utils/yardPin';
 
-type SaveLatePin = (
+type SaveDeferredPin = (
   savedYard: Pick<Yard, 'id' | 'address'>,
   pendingPin: Promise<Pin | null>,
 ) => Promise<void>;
 
 /** Adds the pin to a yard that was saved before its address lookup answered. */
-export function useLatePin(): SaveLatePin {
+export function useDeferredPinSave(): SaveDeferredPin {
   const { store } = useRuntime();
   const { saveYard } = useWrites();
   return async ({ id, address }, pendingPin) => {
