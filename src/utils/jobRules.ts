@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { Photo, PhotoKind } from '@typings/api';
 
 const MAX_JOB_TEXT_LENGTH = 1000;
-export const MAX_PHOTO_COUNT = 10;
+const MAX_PHOTO_COUNT = 10;
 
 const REQUIRED_PHOTO_KINDS = ['before', 'after'] as const;
 

@@ -9,6 +9,8 @@ import { ListSkeleton } from './Skeleton';
 type QueryContentProps<Data> = {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
+  /** For a section of a screen that has other content. */
+  isCompact?: boolean;
   children: (data: Data) => ReactNode;
 };
 
@@ -16,10 +18,15 @@ type QueryContentProps<Data> = {
 export function QueryContent<Data>({
   query: { data, error, refetch },
   skeleton = <ListSkeleton />,
+  isCompact,
   children,
 }: QueryContentProps<Data>): JSX.Element {
   if (data === undefined) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <>{skeleton}</>;
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} isCompact={isCompact} />
+    ) : (
+      <>{skeleton}</>
+    );
   }
   return (
     <>

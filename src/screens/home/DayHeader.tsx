@@ -43,6 +43,8 @@ export function DayHeader({ date, jobs, onSelectDate, onMoveDay }: DayHeaderProp
   // The month is abbreviated so that the title keeps to one line on every date.
   const title = `${formatDate(date, isNarrow ? 'weekdayShort' : 'weekday')}, ${formatDate(date, 'short')}`;
   const counts = countJobs(jobs ?? []);
+  // On a small phone, a card of zeros would push the empty or error message out of view.
+  const hasSummary = !isNarrow || counts.total > 0;
   const figures = FIGURE_NAMES.map(name => ({
     value: jobs ? formatCount(counts[name]) : UNKNOWN_VALUE,
     label: t(`home.figures.${name}`),
@@ -70,9 +72,11 @@ export function DayHeader({ date, jobs, onSelectDate, onMoveDay }: DayHeaderProp
           </>
         }
         summary={
-          <SummaryCard figures={figures}>
-            <RouteProgressBar counts={counts} />
-          </SummaryCard>
+          hasSummary && (
+            <SummaryCard figures={figures}>
+              <RouteProgressBar counts={counts} />
+            </SummaryCard>
+          )
         }
       >
         <WeekStrip selectedDate={date} today={today} onSelect={onSelectDate} />

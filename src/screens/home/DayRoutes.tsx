@@ -49,7 +49,7 @@ export function DayRoutes({ date, query, isSettingUp, onNewRoute }: DayRoutesPro
           <TextButton icon={Plus} label={t('home.newRoute.title')} onPress={onNewRoute} />
         </Row>
       </Row>
-      <QueryContent query={query} skeleton={<RouteCardsSkeleton />}>
+      <QueryContent isCompact query={query} skeleton={<RouteCardsSkeleton />}>
         {() =>
           routes.length === 0 ? (
             <Card>

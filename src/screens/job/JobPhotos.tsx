@@ -9,7 +9,7 @@ import { Grid } from '@components/layout/Grid';
 import { PhotoTile } from '@components/proof/PhotoTile';
 import type { Job } from '@typings/api';
 import { sortPhotos } from '@utils/comparedPhotos';
-import { canAddPhoto, findMissingPhotoKind, MAX_PHOTO_COUNT } from '@utils/jobRules';
+import { canAddPhoto, findMissingPhotoKind } from '@utils/jobRules';
 import { isJobOpen } from '@utils/routeProgress';
 
 import { CaptureTile } from './CaptureTile';
@@ -33,10 +33,7 @@ export function JobPhotos({ job, camera }: JobPhotosProps): JSX.Element | null {
   }
   return (
     <>
-      <SectionHeading
-        title={t('job.photos.title')}
-        count={t('job.photos.count', { count: photos.length, max: MAX_PHOTO_COUNT })}
-      />
+      <SectionHeading title={t('job.photos.title')} count={photos.length || undefined} />
       <FormError message={camera.errorMessage} />
       <Grid>
         {isScheduled && photos.length === 0 && job.previousAfterPhotoId && (

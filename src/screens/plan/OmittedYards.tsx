@@ -70,23 +70,24 @@ export function OmittedYards({ omittedYards }: Pick<WeekPlan, 'omittedYards'>): 
           subtitle={t(`plan.week.omitted.${openReason}.advice`, { limit: MAX_STOPS_PER_ROUTE })}
           isScrollable={false}
           onClose={() => setOpenReason(null)}
+          footer={
+            openReason === 'inactive_mower' &&
+            inactiveMembers.map((member, index) => (
+              <Button
+                key={member.id}
+                variant={index === 0 ? 'primary' : 'secondary'}
+                label={t('plan.reassign.action', { name: getFirstName(member.displayName) })}
+                onPress={() => {
+                  setOpenReason(null);
+                  setReassignedMember(member);
+                }}
+              />
+            ))
+          }
         >
           <CardList
             items={getYards(openReason)}
             getKey={yard => yard.id}
-            header={
-              openReason === 'inactive_mower' &&
-              inactiveMembers.map(member => (
-                <Button
-                  key={member.id}
-                  label={t('plan.reassign.action', { name: getFirstName(member.displayName) })}
-                  onPress={() => {
-                    setOpenReason(null);
-                    setReassignedMember(member);
-                  }}
-                />
-              ))
-            }
             renderItem={yard => (
               <ListItem
                 title={yard.name}

@@ -8,9 +8,11 @@ import { Button } from '@components/buttons/Button';
 import { IconButton } from '@components/buttons/IconButton';
 import { AppText } from '@components/common/AppText';
 import { QueryContent } from '@components/feedback/QueryContent';
+import { Skeleton } from '@components/feedback/Skeleton';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
 import { Column, Row } from '@components/layout/Stack';
+import { SyncBanner } from '@components/sync/SyncBanner';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useToday } from '@hooks/useToday';
@@ -21,6 +23,14 @@ import { getWeekRange, countAddedStops, getPlanChanges } from '@utils/weekPlan';
 
 import { PlanPreview } from './PlanPreview';
 import { useWeekPlan } from './useWeekPlan';
+
+const SKELETON = (
+  <>
+    <Skeleton height={76} />
+    <Skeleton height={138} />
+    <Skeleton height={138} />
+  </>
+);
 
 export function PlanWeekScreen({ navigation, route }: ScreenProps<'PlanWeek'>): JSX.Element {
   const { t } = useTranslation();
@@ -46,7 +56,12 @@ export function PlanWeekScreen({ navigation, route }: ScreenProps<'PlanWeek'>): 
 
   return (
     <Screen
-      header={<ScreenHeader title={t('plan.week.title')} subtitle={t('plan.week.subtitle')} />}
+      header={
+        <>
+          <ScreenHeader title={t('plan.week.title')} subtitle={t('plan.week.subtitle')} />
+          <SyncBanner />
+        </>
+      }
       onRefresh={planQuery.refetch}
       footer={
         routes.length > 0 && (
@@ -82,7 +97,7 @@ export function PlanWeekScreen({ navigation, route }: ScreenProps<'PlanWeek'>): 
           onPress={() => setWeekStart(shiftDate(weekStart, DAYS_PER_WEEK))}
         />
       </Row>
-      <QueryContent query={planQuery}>
+      <QueryContent query={planQuery} skeleton={SKELETON}>
         {plan => <PlanPreview key={weekStart} plan={plan} weekStart={weekStart} />}
       </QueryContent>
     </Screen>

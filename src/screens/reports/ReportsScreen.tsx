@@ -78,7 +78,7 @@ export function ReportsScreen(): JSX.Element {
         header={
           <>
             <ReportFilters {...filterState} />
-            <QueryContent query={query} skeleton={SKELETON}>
+            <QueryContent isCompact query={query} skeleton={SKELETON}>
               {loadedReport => <ReportSummary report={loadedReport} />}
             </QueryContent>
           </>

@@ -8,6 +8,7 @@ import { Button } from '@components/buttons/Button';
 import { SummaryCard } from '@components/common/SummaryCard';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { QueryContent } from '@components/feedback/QueryContent';
+import { ListSkeleton, Skeleton } from '@components/feedback/Skeleton';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
 import { CardList } from '@components/lists/CardList';
@@ -29,6 +30,13 @@ import { FirstVisitsSheet } from './FirstVisitsSheet';
 import { OpenJobSheet, type OpenJobAction } from './OpenJobSheet';
 import { ReviewJobRow } from './ReviewJobRow';
 import { useFirstVisits } from './useFirstVisits';
+
+const SKELETON = (
+  <>
+    <Skeleton height={72} />
+    <ListSkeleton />
+  </>
+);
 
 export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): JSX.Element {
   const { t } = useTranslation();
@@ -105,7 +113,7 @@ export function NeedsReviewScreen({ navigation }: ScreenProps<'NeedsReview'>): J
           )}
         />
       ) : (
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={SKELETON}>
           {() => (
             <EmptyState
               icon={CircleCheckBig}

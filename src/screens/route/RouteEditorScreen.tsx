@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Forward from 'lucide-react-native/icons/forward';
 import Send from 'lucide-react-native/icons/send';
 import { useCallback, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Button } from '@components/buttons/Button';
 import { IconButton } from '@components/buttons/IconButton';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
+import { SyncBanner } from '@components/sync/SyncBanner';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useFormatters } from '@hooks/useFormatters';
@@ -16,7 +18,7 @@ import { useSnackbar } from '@hooks/useSnackbar';
 import { useTeam } from '@hooks/useTeam';
 import type { ScreenProps } from '@navigation/types';
 import { capitalizeText, getFirstName, joinDetails } from '@utils/format';
-import { findRoute, type Stop } from '@utils/routeDraft';
+import { findRoute, getMovableJobs, type Stop } from '@utils/routeDraft';
 
 import { RouteContent } from './RouteContent';
 import { RouteSheets, type RouteSheet } from './RouteSheets';
@@ -40,6 +42,8 @@ export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>): JSX.El
   const isDeactivated = member?.status === 'deactivated';
   const isNotified = mowerId !== user.id && !isDeactivated;
   const stopCount = draft.stops.length;
+  const mustMoveJobs =
+    isDeactivated && !draft.hasUnsavedChanges && getMovableJobs(draft.stops).length > 0;
 
   const save = useAsyncAction(async () => {
     await draft.saveDraft();
@@ -51,34 +55,45 @@ export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>): JSX.El
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader
-          title={mowerName || t('route.title')}
-          subtitle={joinDetails(
-            capitalizeText(formatDate(date, isNarrow ? 'medium' : 'long')),
-            stopCount > 0 && t('route.yardCount', { count: stopCount }),
-          )}
-          actions={
-            <IconButton
-              icon={Ellipsis}
-              label={t('common.more')}
-              isDisabled={stopCount === 0}
-              onPress={() => setOpenSheet({ name: 'routeMenu' })}
-            />
-          }
-        />
+        <>
+          <ScreenHeader
+            title={mowerName || t('route.title')}
+            subtitle={joinDetails(
+              capitalizeText(formatDate(date, isNarrow ? 'medium' : 'long')),
+              stopCount > 0 && t('route.yardCount', { count: stopCount }),
+            )}
+            actions={
+              <IconButton
+                icon={Ellipsis}
+                label={t('common.more')}
+                isDisabled={stopCount === 0}
+                onPress={() => setOpenSheet({ name: 'routeMenu' })}
+              />
+            }
+          />
+          <SyncBanner />
+        </>
       }
       footer={
-        <Button
-          icon={Send}
-          label={
-            isNotified
-              ? t('route.saveAndNotify', { name: getFirstName(mowerName) })
-              : t('route.save')
-          }
-          isDisabled={!draft.hasUnsavedChanges}
-          isBusy={save.isRunning}
-          onPress={save.run}
-        />
+        mustMoveJobs ? (
+          <Button
+            icon={Forward}
+            label={t('plan.move.title')}
+            onPress={() => setOpenSheet({ name: 'selectJobs' })}
+          />
+        ) : (
+          <Button
+            icon={Send}
+            label={
+              isNotified
+                ? t('route.saveAndNotify', { name: getFirstName(mowerName) })
+                : t('route.save')
+            }
+            isDisabled={!draft.hasUnsavedChanges}
+            isBusy={save.isRunning}
+            onPress={save.run}
+          />
+        )
       }
     >
       <RouteContent

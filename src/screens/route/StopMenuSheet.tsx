@@ -67,6 +67,7 @@ export function StopMenuSheet({ stop, draft, onMove, onClose }: StopMenuSheetPro
           },
         isStopUnstarted(stop) && {
           icon: Trash2,
+          tone: 'danger',
           title: t('route.stop.remove'),
           onPress: () => draft.removeStop(stop.yardId),
         },

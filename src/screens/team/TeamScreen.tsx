@@ -8,6 +8,7 @@ import { Button } from '@components/buttons/Button';
 import { SectionHeading } from '@components/common/SectionHeading';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { QueryContent } from '@components/feedback/QueryContent';
+import { ListSkeleton, Skeleton } from '@components/feedback/Skeleton';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
 import { Column } from '@components/layout/Stack';
@@ -24,6 +25,13 @@ import type { TeamDialog } from './teamDialog';
 import { TeamDialogs } from './TeamDialogs';
 
 const STATUS_ORDER = ['active', 'invited', 'deactivated'] as const;
+
+const SKELETON = (
+  <>
+    <Skeleton height={20} width={96} />
+    <ListSkeleton rowCount={4} />
+  </>
+);
 
 export function TeamScreen(): JSX.Element {
   const { t } = useTranslation();
@@ -79,7 +87,7 @@ export function TeamScreen(): JSX.Element {
       }
       onRefresh={refetch}
     >
-      <QueryContent query={team}>
+      <QueryContent query={team} skeleton={SKELETON}>
         {members => (
           <>
             {STATUS_ORDER.map(status => renderGroup(status, members))}

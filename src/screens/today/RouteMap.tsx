@@ -2,6 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@components/buttons/Button';
 import { Callout } from '@components/feedback/Callout';
 import { EmptyState } from '@components/feedback/EmptyState';
 import { MARKER_TONES } from '@components/jobs/markerTones';
@@ -19,9 +20,10 @@ type RouteMapProps = {
   jobs: Job[];
   currentJob: Job | undefined;
   onOpenJob: (jobId: string) => void;
+  onShowList: () => void;
 };
 
-export function RouteMap({ jobs, currentJob, onOpenJob }: RouteMapProps): JSX.Element {
+export function RouteMap({ jobs, currentJob, onOpenJob, onShowList }: RouteMapProps): JSX.Element {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const markers = jobs.flatMap((job): MapMarker[] => {
@@ -51,7 +53,9 @@ export function RouteMap({ jobs, currentJob, onOpenJob }: RouteMapProps): JSX.El
         icon={MapPinOff}
         title={t('today.noPins.title')}
         message={t('today.noPins.message')}
-      />
+      >
+        <Button label={t('today.noPins.action')} onPress={onShowList} />
+      </EmptyState>
     );
   }
   return (

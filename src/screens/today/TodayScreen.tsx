@@ -91,7 +91,12 @@ export function TodayScreen(): JSX.Element {
       }
     >
       {isMapShown ? (
-        <RouteMap jobs={jobs} currentJob={currentJob} onOpenJob={openJob} />
+        <RouteMap
+          onShowList={() => setView('list')}
+          jobs={jobs}
+          currentJob={currentJob}
+          onOpenJob={openJob}
+        />
       ) : (
         <QueryContent
           query={query}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@components/buttons/IconButton';
 import { QueryContent } from '@components/feedback/QueryContent';
+import { ListSkeleton, Skeleton } from '@components/feedback/Skeleton';
 import { ScreenHeader } from '@components/headers/ScreenHeader';
 import { Screen } from '@components/layout/Screen';
 import { SyncBanner } from '@components/sync/SyncBanner';
@@ -15,6 +16,15 @@ import { useYards } from '@hooks/useYards';
 import { NoYardsState } from './list/NoYardsState';
 import { YardList } from './list/YardList';
 import { YardsMenu } from './list/YardsMenu';
+
+const SKELETON = (
+  <>
+    <Skeleton height={52} />
+    <Skeleton height={40} width="64%" />
+    <Skeleton height={20} width={96} />
+    <ListSkeleton />
+  </>
+);
 
 export function YardsScreen(): JSX.Element {
   const { t } = useTranslation();
@@ -49,7 +59,7 @@ export function YardsScreen(): JSX.Element {
         </>
       }
     >
-      <QueryContent query={yardsQuery}>
+      <QueryContent query={yardsQuery} skeleton={SKELETON}>
         {yards =>
           hasYards ? <YardList yards={yards} onRefresh={yardsQuery.refetch} /> : <NoYardsState />
         }

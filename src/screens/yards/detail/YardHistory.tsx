@@ -55,7 +55,7 @@ export function YardHistory({ yardId, children }: YardHistoryProps): JSX.Element
       onRefresh={history.refetch}
       onEndReached={loadNextPage}
       emptyState={
-        <QueryContent query={history} skeleton={<ListSkeleton rowCount={3} />}>
+        <QueryContent isCompact query={history} skeleton={<ListSkeleton rowCount={3} />}>
           {() => (
             <EmptyState
               isCompact

@@ -1,9 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Minus from 'lucide-react-native/icons/minus';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/buttons/Button';
+import { Icon } from '@components/common/Icon';
 import { StatusTag } from '@components/common/StatusTag';
 import { ListGroup } from '@components/lists/ListGroup';
 import { ListItem } from '@components/lists/ListItem';
@@ -72,6 +74,7 @@ export function MappingSheet({ preview, onApply, onClose }: MappingSheetProps): 
                   label={getFieldLabel(field)}
                 />
               }
+              trailing={<Icon icon={ChevronDown} size={18} color="textMuted" />}
               onPress={() => setOpenColumn(column)}
             />
           );

@@ -16,6 +16,7 @@ export function ConfirmPinModal({ pin, onConfirm, onClose }: ConfirmPinModalProp
       icon={MapPin}
       title={t('yards.pin.confirmation.title')}
       message={t(`yards.pin.confirmation.${isCentroid ? 'centroid' : 'oldAddress'}`)}
+      confirm={{ label: t('yards.pin.confirmation.move'), onPress: onClose }}
       alternative={{
         label: t('yards.pin.confirmation.confirm'),
         onPress: () => {
@@ -23,7 +24,6 @@ export function ConfirmPinModal({ pin, onConfirm, onClose }: ConfirmPinModalProp
           onConfirm();
         },
       }}
-      cancelLabel={t('yards.pin.confirmation.move')}
       onCancel={onClose}
     />
   );

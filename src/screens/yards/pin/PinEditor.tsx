@@ -28,7 +28,7 @@ type PinEditorProps = {
   mapHeight: number;
   pastedText: string;
   onChange: (input: PinInput) => void;
-  /** Further `TextButton` elements, under the pin's status. */
+  /** Further `TextButton` elements, under the map. */
   actions?: ReactNode;
 };
 
@@ -56,6 +56,7 @@ export function PinEditor({
   return (
     <>
       <Card variant="flush">
+        <PinStatus pin={pin} lookupStatus={lookupStatus} />
         {pin && (
           <MapPanel
             isInteractive
@@ -66,7 +67,6 @@ export function PinEditor({
             onPinChange={placedPin => onChange({ placedPin, pastedText: '' })}
           />
         )}
-        <PinStatus pin={pin} lookupStatus={lookupStatus} />
         {!isConfirmed && address.trim() !== '' && (
           <Row gap="none" justify="space-evenly" isWrapping>
             <TextButton icon={ExternalLink} label={t('yards.pin.openMaps')} onPress={openMapsApp} />
