@@ -8,10 +8,10 @@ import { useTeam } from './useTeam';
 export function useActiveMembers(): ReturnType<typeof useTeam> {
   const team = useTeam();
   const data = useMemo(() => {
-    const isAdmin = (member: TeamMember): number => Number(member.role === 'admin');
+    const getRoleRank = (member: TeamMember): number => Number(member.role === 'admin');
     return team.data
       ?.filter(member => member.status === 'active')
-      .sort((a, b) => isAdmin(a) - isAdmin(b));
+      .sort((a, b) => getRoleRank(a) - getRoleRank(b));
   }, [team.data]);
   return { ...team, data };
 }

@@ -5,7 +5,7 @@ import type { PhotoSize } from '@typings/api';
 import { useDevice } from './useDevice';
 import { useAppSelector, useSyncEngine } from './useRuntime';
 
-export interface PhotoUri {
+interface PhotoUri {
   uri: string | null;
   isLoading: boolean;
   error: Error | null;

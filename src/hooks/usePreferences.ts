@@ -3,7 +3,7 @@ import type { LanguagePreference, Preferences } from '@store/preferencesSlice';
 
 import { useAppSelector, useRuntime } from './useRuntime';
 
-export interface PreferenceControls extends Preferences {
+interface PreferenceControls extends Preferences {
   setLanguage: (language: LanguagePreference) => Promise<void>;
   setPhotoQuality: (photoQuality: PhotoQuality) => Promise<void>;
 }

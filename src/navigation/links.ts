@@ -1,4 +1,4 @@
-export type AppLink = { screen: 'AcceptInvite' | 'ResetPassword'; token: string };
+type AppLink = { screen: 'AcceptInvite' | 'ResetPassword'; token: string };
 
 const LINK_PATTERN = /\/(invite|reset)\/([\w-]+)\/?(?:[?#]|$)/;
 

@@ -5,7 +5,11 @@ import type { Photo } from '@typings/api';
 import type { IsoDate } from '@utils/dates';
 
 /** An issue report that was interrupted when Android killed the app behind the camera. */
-export type IssueDraft = { type?: string; text?: string; photo?: Pick<Photo, 'id' | 'takenAt'> };
+export type InterruptedIssue = {
+  type?: string;
+  text?: string;
+  photo?: Pick<Photo, 'id' | 'takenAt'>;
+};
 
 export type AdminTabParamList = {
   AdminHome: { date?: IsoDate } | undefined;
@@ -40,7 +44,7 @@ export type RootStackParamList = {
 
   MowerTabs: NavigatorScreenParams<MowerTabParamList> | undefined;
 
-  Job: { jobId: string; issueDraft?: IssueDraft };
+  Job: { jobId: string; issueDraft?: InterruptedIssue };
   PhotoViewer: { photos: Pick<Photo, 'id' | 'kind' | 'takenAt'>[]; initialIndex: number };
   Sync: undefined;
 };

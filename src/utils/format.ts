@@ -6,7 +6,7 @@ import type { Instant, IsoDate } from './dates';
 
 export const UNKNOWN_VALUE = '–';
 
-const METRES_PER_MILE = 1609.344;
+const METERS_PER_MILE = 1609.344;
 const REFERENCE_SUNDAY = '2023-01-01';
 
 const DATE_STYLES = {
@@ -87,7 +87,7 @@ export function createFormatters({ language, timeZone, t }: FormatterOptions): F
       const rounded = Math.round(distanceM);
       return rounded < 1000 ? `${rounded} m` : `${(rounded / 1000).toFixed(1)} km`;
     },
-    formatMiles: distanceM => `${(distanceM / METRES_PER_MILE).toFixed(1)} mi`,
+    formatMiles: distanceM => `${(distanceM / METERS_PER_MILE).toFixed(1)} mi`,
     formatCount: count => getCountFormat(locale).format(count),
   };
 }

@@ -46,7 +46,7 @@ export function sortReviewJobs(jobs: readonly Job[], today: IsoDate): Job[] {
   const jobsByReason = REVIEW_REASONS.flatMap(reason =>
     newestFirst.filter(job => hasReviewReason(job, reason, today)),
   );
-  const isRoutine = (job: Job): number =>
+  const getPinOnlyRank = (job: Job): number =>
     Number(isFlaggedOnlyForPin(job) && !hasReviewReason(job, 'issue', today));
-  return Array.from(new Set(jobsByReason)).sort((a, b) => isRoutine(a) - isRoutine(b));
+  return Array.from(new Set(jobsByReason)).sort((a, b) => getPinOnlyRank(a) - getPinOnlyRank(b));
 }

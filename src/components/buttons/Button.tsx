@@ -9,7 +9,7 @@ import { radii, sizes, spacing } from '@theme/metrics';
 import { shadows } from '@theme/surfaces';
 import { PROMINENT_FONT_SCALE } from '@theme/typography';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'onDark' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'onDark' | 'danger';
 
 type ButtonProps = {
   label: string;

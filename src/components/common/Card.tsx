@@ -12,26 +12,14 @@ type CardProps = {
   /** `flush` has no padding and clips its children, for maps, photos and rows. */
   variant?: 'flat' | 'flush' | 'raised' | 'hero' | 'accent';
   onPress?: () => void;
-  accessibilityLabel?: string;
   testID?: string;
 };
 
-export function Card({
-  children,
-  variant = 'flat',
-  onPress,
-  accessibilityLabel,
-  testID,
-}: CardProps): JSX.Element {
+export function Card({ children, variant = 'flat', onPress, testID }: CardProps): JSX.Element {
   const style = [styles.card, styles[variant]];
   if (onPress) {
     return (
-      <PressableSurface
-        style={style}
-        onPress={onPress}
-        aria-label={accessibilityLabel}
-        testID={testID}
-      >
+      <PressableSurface style={style} onPress={onPress} testID={testID}>
         {children}
       </PressableSurface>
     );

@@ -1,10 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type JSX, type ReactNode } from 'react';
+import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@components/common/AppText';
 import { Column, Row } from '@components/layout/Stack';
+import { useIsTabScreen } from '@hooks/useIsTabScreen';
 import { colors } from '@theme/colors';
 import { sizes, spacing } from '@theme/metrics';
 import { COMPACT_FONT_SCALE } from '@theme/typography';
@@ -28,7 +28,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): JSX.Element {
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTab = useIsTabScreen();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <View style={styles.titleRow}>

@@ -20,7 +20,7 @@ const APPEARANCES = {
   verified: { icon: BadgeCheck, tone: 'success' },
 } as const;
 
-export type DisplayStatus = keyof typeof APPEARANCES;
+type DisplayStatus = keyof typeof APPEARANCES;
 
 export function JobStatusTag({ status }: { status: DisplayStatus }): JSX.Element {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { Row } from '@components/layout/Stack';
 import { colors } from '@theme/colors';
 import { radii, spacing } from '@theme/metrics';
 
-export type TimelineEntry = {
+type TimelineEntry = {
   key: string;
   icon: IconComponent;
   title: string;

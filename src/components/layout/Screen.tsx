@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type JSX, type ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Snackbar } from '@components/overlays/Snackbar';
+import { useIsTabScreen } from '@hooks/useIsTabScreen';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { colors } from '@theme/colors';
 import { spacing } from '@theme/metrics';
@@ -34,7 +34,7 @@ export function Screen({
   onRefresh,
 }: ScreenProps): JSX.Element {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useIsTabScreen();
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const refreshProps = usePullToRefresh(onRefresh);
   const [isScrolled, setIsScrolled] = useState(false);

@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
-import { useContext, type JSX, type ReactElement, type ReactNode } from 'react';
+import type { JSX, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTabScreen } from '@hooks/useIsTabScreen';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { colors } from '@theme/colors';
 import { radii, spacing } from '@theme/metrics';
@@ -35,7 +35,7 @@ export function CardList<Item>({
   onEndReached,
 }: CardListProps<Item>): JSX.Element {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useIsTabScreen();
   const refreshProps = usePullToRefresh(onRefresh);
   return (
     <FlashList

@@ -31,7 +31,6 @@ type ListItemProps = {
   selection?: { role: 'checkbox' | 'radio'; isSelected: boolean };
   isHighlighted?: boolean;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
   testID?: string;
 };
 
@@ -48,7 +47,6 @@ export function ListItem({
   selection,
   isHighlighted = false,
   isDisabled = false,
-  accessibilityLabel,
   testID,
 }: ListItemProps): JSX.Element {
   const isTagUnderText = useIsNarrow();
@@ -88,7 +86,6 @@ export function ListItem({
       feedback="highlight"
       role={selection?.role ?? 'button'}
       aria-checked={selection?.isSelected}
-      aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={style}

@@ -7,7 +7,7 @@ import type { Tone } from '@theme/colors';
 
 import { ModalSheet } from './ModalSheet';
 
-export type MenuAction = {
+type MenuAction = {
   title: string;
   subtitle?: string;
   icon: IconComponent;

@@ -10,7 +10,7 @@ import { useSearch } from '@hooks/useSearch';
 
 import { ModalSheet } from './ModalSheet';
 
-export type Option<Value> = { value: Value; label: string; description?: string };
+type Option<Value> = { value: Value; label: string; description?: string };
 
 type OptionSheetProps<Value> = {
   title: string;

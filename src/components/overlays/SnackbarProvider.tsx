@@ -1,7 +1,7 @@
 import { createContext, useEffect, useState, type JSX, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export type SnackbarMessage = {
+type SnackbarMessage = {
   text: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

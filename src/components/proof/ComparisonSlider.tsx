@@ -17,7 +17,7 @@ import { PhotoLabel } from './PhotoLabel';
 
 type ComparisonSliderProps = { before: Photo; after: Photo };
 
-export const COMPARISON_ASPECT_RATIO = 3 / 2;
+const COMPARISON_ASPECT_RATIO = 3 / 2;
 
 const INITIAL_FRACTION = 0.5;
 const ACCESSIBILITY_STEP = 0.25;

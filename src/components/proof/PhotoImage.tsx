@@ -9,7 +9,7 @@ import { colors } from '@theme/colors';
 type PhotoImageProps = { photoId: string; size: 'thumbnail' | 'full'; isContained?: boolean };
 
 /**
- * Fills its parent. The thumbnail stands in until the full photo is on the phone. Decorative: the
+ * Fills its parent. The thumbnail is shown until the full photo is on the phone. Decorative: the
  * control around it carries the accessible name.
  */
 export function PhotoImage({ photoId, size, isContained = false }: PhotoImageProps): JSX.Element {

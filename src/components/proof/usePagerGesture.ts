@@ -27,8 +27,8 @@ type PagerGesture = {
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 12;
-// A swipe settles on the page that it would reach by coasting for this long.
-const COAST_SECONDS = 0.25;
+// A swipe settles on the page that it would reach at its release velocity in this time.
+const MOMENTUM_SECONDS = 0.25;
 
 /** Pinch and double tap zoom. A drag pans a zoomed page, and otherwise changes the page. */
 export function usePagerGesture({
@@ -64,8 +64,8 @@ export function usePagerGesture({
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';
-      const coastPosition = position.get() - (velocityX * COAST_SECONDS) / frame.width;
-      const step = zoom.get().scale > 1 ? 0 : clamp(Math.round(coastPosition) - index, -1, 1);
+      const projectedPosition = position.get() - (velocityX * MOMENTUM_SECONDS) / frame.width;
+      const step = zoom.get().scale > 1 ? 0 : clamp(Math.round(projectedPosition) - index, -1, 1);
       const nextIndex = clamp(index + step, 0, pageCount - 1);
       position.set(withTiming(nextIndex));
       scheduleOnRN(onIndexChange, nextIndex);

@@ -20,7 +20,7 @@ import { useDevice } from '@hooks/useDevice';
 import { useSnackbar } from '@hooks/useSnackbar';
 import { useValidatedForm } from '@hooks/useValidatedForm';
 import { useWrites } from '@hooks/useWrites';
-import type { IssueDraft } from '@navigation/types';
+import type { InterruptedIssue } from '@navigation/types';
 import { discardProofPhoto } from '@services/capture/proofPhoto';
 import type { IssueType, Job } from '@typings/api';
 import { getStreetLine } from '@utils/format';
@@ -28,7 +28,7 @@ import { canAddPhoto, createJobTextSchema } from '@utils/jobRules';
 
 import { useCamera } from './useCamera';
 
-type IssueSheetProps = { job: Job; draft?: IssueDraft; onClose: () => void };
+type IssueSheetProps = { job: Job; draft?: InterruptedIssue; onClose: () => void };
 
 const ISSUE_TYPES = Object.keys(ISSUE_ICONS) as IssueType[];
 

@@ -13,7 +13,7 @@ import { Row } from '@components/layout/Stack';
 import { ListGroup } from '@components/lists/ListGroup';
 import { ListItem } from '@components/lists/ListItem';
 import { useSnackbar } from '@hooks/useSnackbar';
-import type { IssueDraft } from '@navigation/types';
+import type { InterruptedIssue } from '@navigation/types';
 import type { Job } from '@typings/api';
 import { getStreetLine } from '@utils/format';
 import { isJobOpen } from '@utils/routeProgress';
@@ -29,7 +29,7 @@ import { StartFixRow } from './StartFixRow';
 import { useJobCamera } from './useJobCamera';
 import { useProofStep } from './useProofStep';
 
-type JobViewProps = { job: Job; issueDraft?: IssueDraft };
+type JobViewProps = { job: Job; issueDraft?: InterruptedIssue };
 
 type SheetName = 'note' | 'issue' | 'skip';
 

@@ -9,7 +9,7 @@ import { colors } from '@theme/colors';
 import { radii } from '@theme/metrics';
 import { getStopYardIds, type Stop } from '@utils/routeDraft';
 
-import { StopRow } from './StopRow';
+import { DraggableStopRow } from './DraggableStopRow';
 
 type StopListProps = {
   stops: Stop[];
@@ -37,7 +37,7 @@ export const StopList = memo(function StopListView({
         data={stops}
         keyExtractor={getStopKey}
         renderItem={({ item, index }) => (
-          <StopRow stop={item} sequence={index + 1} onOpenMenu={onOpenMenu} />
+          <DraggableStopRow stop={item} sequence={index + 1} onOpenMenu={onOpenMenu} />
         )}
         scrollableRef={scrollRef}
         dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}

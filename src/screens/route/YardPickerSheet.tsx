@@ -68,9 +68,11 @@ export function YardPickerSheet({
   const capacity = MAX_STOPS_PER_ROUTE - routeYardIds.length;
   const isFull = selectedIds.length >= capacity;
   // These have no job that week and are not selected yet.
-  const freeOptions = matches.filter(({ job, yard }) => !job && !selectedIds.includes(yard.id));
-  const freeYardIds = freeOptions.map(option => option.yard.id);
-  const dueYardIds = freeOptions
+  const unplannedOptions = matches.filter(
+    ({ job, yard }) => !job && !selectedIds.includes(yard.id),
+  );
+  const unplannedYardIds = unplannedOptions.map(option => option.yard.id);
+  const dueYardIds = unplannedOptions
     .filter(
       ({ availability, yard }) => availability === 'due' && yard.schedule?.mowerId === mowerId,
     )
@@ -85,10 +87,10 @@ export function YardPickerSheet({
         onPress: () => selectYards(dueYardIds),
       };
     }
-    if (query.trim() !== '' && freeYardIds.length > 0 && !isFull) {
+    if (query.trim() !== '' && unplannedYardIds.length > 0 && !isFull) {
       return {
-        label: t('route.picker.selectMatches', { count: freeYardIds.length }),
-        onPress: () => selectYards(freeYardIds),
+        label: t('route.picker.selectMatches', { count: unplannedYardIds.length }),
+        onPress: () => selectYards(unplannedYardIds),
       };
     }
     return selectedIds.length > 0

@@ -18,9 +18,9 @@ import type { ServerData, Write } from './types';
 export type { ProofPosition, RouteDraft, YardDraft };
 
 /** The file must already be at `getPhotoPath(id)`. */
-export type PhotoDraft = PhotoWrite & { id: string };
+type PhotoDraft = PhotoWrite & { id: string };
 
-export interface IssueDraft {
+interface IssueDraft {
   jobId: string;
   type: IssueType;
   text: string;

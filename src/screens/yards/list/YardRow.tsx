@@ -19,7 +19,7 @@ type YardRowProps = { yard: Yard };
 // Every yard of a company has much the same ending, which would wrap each row.
 const STATE_AND_ZIP_CODE = /,? [A-Z]{2} \d{5}(-\d{4})?$/;
 
-export const YardRow = memo(function YardRowContent({ yard }: YardRowProps): JSX.Element {
+export const YardRow = memo(function YardRowView({ yard }: YardRowProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lastMowedText = useLastMowedText(yard);

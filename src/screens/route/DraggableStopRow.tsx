@@ -22,9 +22,13 @@ import type { Stop } from '@utils/routeDraft';
 
 import { StopTags } from './StopTags';
 
-type StopRowProps = { stop: Stop; sequence: number; onOpenMenu: (stop: Stop) => void };
+type DraggableStopRowProps = { stop: Stop; sequence: number; onOpenMenu: (stop: Stop) => void };
 
-export function StopRow({ stop, sequence, onOpenMenu }: StopRowProps): JSX.Element {
+export function DraggableStopRow({
+  stop,
+  sequence,
+  onOpenMenu,
+}: DraggableStopRowProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { activationAnimationProgress } = useItemContext();
