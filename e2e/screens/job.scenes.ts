@@ -121,3 +121,31 @@ test('long text and a full disk', async ({ company, openPhone, capture, consoleP
   await capture(phone, 'disk-full');
   expect(consoleProblems.splice(0)).toEqual([expect.stringContaining('ENOSPC')]);
 });
+
+test('a weak GPS fix', async ({ company, openPhone, capture }) => {
+  const mower = await company.addMower();
+  const job = await company.addJob(mower);
+  const phone = await openPhone(mower, { position: 'poor_accuracy' });
+  await openJob(phone, job);
+  await takePhoto(phone, 'before');
+  await phone.tap(phone.t('job.start'));
+  await expect(phone.getText(phone.t('job.gps.accuracy', { distance: '180 m' }))).toBeVisible();
+  await capture(phone, 'gps-weak');
+});
+
+test('a job that is removed while it is open', async ({ company, openPhone, capture }) => {
+  const mower = await company.addMower();
+  const job = await company.addJob(mower);
+  const phone = await openPhone(mower);
+  await openJob(phone, job);
+  await company.admin.api.put(`/routes/${job.routeId}`, {
+    mowerId: mower.id,
+    date: job.date,
+    yardIds: [],
+    removedYardIds: [job.yardId],
+    updatedAt: new Date().toISOString(),
+  });
+  await phone.resume();
+  await expect(phone.getText(phone.t('job.removed.title'))).toBeVisible();
+  await capture(phone, 'removed');
+});

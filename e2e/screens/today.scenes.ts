@@ -72,3 +72,14 @@ test('a map without confirmed pins', async ({ company, openPhone, capture }) => 
   await phone.getByRole('radio', phone.t('today.map')).click();
   await capture(phone, 'map-without-pins');
 });
+
+test('a failed refresh', async ({ company, openPhone, capture }) => {
+  const mower = await company.addMower();
+  await company.addJob(mower);
+  const phone = await openPhone(mower);
+  await expect(phone.getButton(phone.t('today.openJob'))).toBeVisible();
+  await phone.interceptApi(/routes/, 500);
+  await phone.resume();
+  await expect(phone.getText(phone.t('common.refreshFailed'))).toBeVisible();
+  await capture(phone, 'refresh-failed');
+});

@@ -13,7 +13,13 @@ import { FieldBox, FieldFrame, type FieldProps } from './FieldFrame';
 import { inputStyles } from './inputStyles';
 
 type FormInputProps = FieldProps &
-  Omit<ComponentProps<typeof TextInput>, 'style'> & { icon?: IconComponent };
+  Omit<ComponentProps<typeof TextInput>, 'style'> & {
+    icon?: IconComponent;
+    /** Shows a long single value, such as an address, on two lines. */
+    isWrapping?: boolean;
+  };
+
+const WRAPPING_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit' } as const;
 
 export function FormInput({
   label,
@@ -21,6 +27,7 @@ export function FormInput({
   error,
   isOptional,
   icon,
+  isWrapping = false,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -36,6 +43,7 @@ export function FormInput({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          {...(isWrapping && WRAPPING_PROPS)}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={event => {
@@ -46,7 +54,11 @@ export function FormInput({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[inputStyles.input, inputProps.multiline && inputStyles.multiline]}
+          style={[
+            inputStyles.input,
+            inputProps.multiline && inputStyles.multiline,
+            isWrapping && inputStyles.wrapping,
+          ]}
         />
         {secureTextEntry && (
           <IconButton

@@ -17,5 +17,6 @@ export const inputStyles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  wrapping: { minHeight: 66, paddingVertical: spacing.md, verticalAlign: 'top' },
   multiline: { minHeight: 96, maxHeight: 180, paddingVertical: spacing.md, verticalAlign: 'top' },
 });

@@ -12,6 +12,7 @@ import { Screen } from '@components/layout/Screen';
 import { Row } from '@components/layout/Stack';
 import { ListGroup } from '@components/lists/ListGroup';
 import { ListItem } from '@components/lists/ListItem';
+import { SyncBanner } from '@components/sync/SyncBanner';
 import { useSnackbar } from '@hooks/useSnackbar';
 import type { InterruptedIssue } from '@navigation/types';
 import type { Job } from '@typings/api';
@@ -84,6 +85,8 @@ export function JobView({ job, issueDraft }: JobViewProps): JSX.Element {
         </ListGroup>
       )}
       <JobActivity job={job} />
+      {/* Last, so that an upload does not move the controls under the mower's thumb. */}
+      <SyncBanner isInset />
 
       {sheet === 'note' && <NoteSheet job={job} onClose={closeSheet} />}
       {sheet === 'issue' && (

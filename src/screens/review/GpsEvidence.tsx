@@ -46,7 +46,7 @@ export function GpsEvidence({ job }: { job: Job }): JSX.Element | null {
     label: t('review.gps.duration'),
     isAlert: job.flagReasons.includes('duration'),
   };
-  const accuracies = fixes.map(fix => `±${formatMeters(fix.accuracyM)}`);
+  const accuracies = fixes.flatMap(fix => fix.accuracyM ?? []);
 
   return (
     <Card variant="flush">
@@ -62,9 +62,9 @@ export function GpsEvidence({ job }: { job: Job }): JSX.Element | null {
         <FigureRow
           figures={[getDistanceFigure('start'), getDistanceFigure('end'), durationFigure]}
         />
-        {fixes.length > 0 && (
+        {accuracies.length > 0 && (
           <AppText variant="caption" color="textSecondary" align="center">
-            {t('review.gps.accuracy', { values: accuracies.join(', ') })}
+            {t('review.gps.accuracy', { accuracy: formatMeters(Math.max(...accuracies)) })}
           </AppText>
         )}
       </Column>

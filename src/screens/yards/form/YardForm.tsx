@@ -101,6 +101,7 @@ export function YardForm({ savedYard }: YardFormProps): JSX.Element {
         {...form.getTextProps('name')}
       />
       <FormInput
+        isWrapping
         icon={MapPin}
         label={t('yards.field.address')}
         placeholder={t('yards.form.addressPlaceholder')}
