@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDestination } from '@services/capture/directions';
-import type { JobYard } from '@typings/api';
+import type { Destination } from '@services/device/types';
 
 import { useDevice } from './useDevice';
 import { useSnackbar } from './useSnackbar';
 
-/** Returns a function that hands a yard to the phone's maps app. */
-export function useDirections(): (yard: JobYard) => Promise<void> {
+/** Returns a function that hands a destination to the phone's maps app. */
+export function useDirections(): (destination: Destination) => Promise<void> {
   const { t } = useTranslation();
   const { launcher } = useDevice();
   const showSnackbar = useSnackbar();
-  return async yard => {
-    if (!(await launcher.openDirections(getDestination(yard)))) {
+  return async destination => {
+    if (!(await launcher.openDirections(destination))) {
       showSnackbar({ text: t('job.noMapsApp'), isError: true });
     }
   };

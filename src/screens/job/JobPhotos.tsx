@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { SectionHeading } from '@components/common/SectionHeading';
 import { FormError } from '@components/feedback/FormError';
 import { Grid } from '@components/layout/Grid';
 import { PhotoTile } from '@components/proof/PhotoTile';
+import { usePhotoViewer } from '@hooks/usePhotoViewer';
 import type { Job } from '@typings/api';
 import { sortPhotos } from '@utils/comparedPhotos';
 import { canAddPhoto, findMissingPhotoKind } from '@utils/jobRules';
@@ -20,7 +20,7 @@ type JobPhotosProps = { job: Job; camera: JobCamera };
 
 export function JobPhotos({ job, camera }: JobPhotosProps): JSX.Element | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPhoto = usePhotoViewer(job);
 
   const photos = sortPhotos(job.photos);
   const isOpen = isJobOpen(job);
@@ -39,12 +39,8 @@ export function JobPhotos({ job, camera }: JobPhotosProps): JSX.Element | null {
         {isScheduled && photos.length === 0 && job.previousAfterPhotoId && (
           <LastVisitTile photoId={job.previousAfterPhotoId} />
         )}
-        {photos.map((photo, index) => (
-          <PhotoTile
-            key={photo.id}
-            photo={photo}
-            onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
-          />
+        {photos.map(photo => (
+          <PhotoTile key={photo.id} photo={photo} onPress={() => openPhoto(photo.id)} />
         ))}
         {isOpen && canAddPhoto(photos, kind) && (
           <CaptureTile

@@ -11,6 +11,7 @@ import { IconTile } from '@components/common/IconTile';
 import { Divider } from '@components/layout/Divider';
 import { Column, Row } from '@components/layout/Stack';
 import { useDirections } from '@hooks/useDirections';
+import { getDestination } from '@services/capture/directions';
 import { spacing } from '@theme/metrics';
 import type { JobYard } from '@typings/api';
 
@@ -39,7 +40,7 @@ export function YardCard({ yard }: { yard: JobYard }): JSX.Element {
           grow={1}
           icon={Navigation}
           label={t('job.navigate')}
-          onPress={() => openDirections(yard)}
+          onPress={() => openDirections(getDestination(yard))}
         />
       </Row>
       <Divider />

@@ -14,11 +14,10 @@ import { ListItem } from '@components/lists/ListItem';
 import { PhotoTile } from '@components/proof/PhotoTile';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFormatters } from '@hooks/useFormatters';
+import { usePhotoViewer } from '@hooks/usePhotoViewer';
 import { useSnackbar } from '@hooks/useSnackbar';
 import { useWrites } from '@hooks/useWrites';
 import type { Issue, Job } from '@typings/api';
-
-import { usePhotoViewer } from './usePhotoViewer';
 
 export function IssueList({ job }: { job: Job }): JSX.Element {
   return (

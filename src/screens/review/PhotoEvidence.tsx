@@ -14,12 +14,11 @@ import { Grid } from '@components/layout/Grid';
 import { ComparisonSlider } from '@components/proof/ComparisonSlider';
 import { PhotoTile } from '@components/proof/PhotoTile';
 import { usePhotoUri } from '@hooks/usePhotoUri';
+import { usePhotoViewer } from '@hooks/usePhotoViewer';
 import { spacing } from '@theme/metrics';
 import type { Job } from '@typings/api';
 import { selectComparedPhotos, sortPhotos } from '@utils/comparedPhotos';
 import { isJobOpen } from '@utils/routeProgress';
-
-import { usePhotoViewer } from './usePhotoViewer';
 
 /** The before and after slider, or as much of it as the job has. */
 export function PhotoComparison({ job }: { job: Job }): JSX.Element | null {

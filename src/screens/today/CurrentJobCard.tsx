@@ -9,6 +9,7 @@ import { Column, Row } from '@components/layout/Stack';
 import { useDirections } from '@hooks/useDirections';
 import { useFormatters } from '@hooks/useFormatters';
 import { useToday } from '@hooks/useToday';
+import { getDestination } from '@services/capture/directions';
 import type { Job } from '@typings/api';
 import { getConfirmedPin, getDistanceM } from '@utils/distance';
 import { getDistinctYardName, getStreetLine, joinDetails } from '@utils/format';
@@ -58,7 +59,7 @@ export function CurrentJobCard({ job, jobs, onOpenJob }: CurrentJobCardProps): J
             onPress={() => {
               // The job is then already open when the mower returns from the maps app.
               onOpenJob(job.id);
-              void openDirections(job.yard);
+              void openDirections(getDestination(job.yard));
             }}
           />
         )}

@@ -8,8 +8,7 @@ import { Card } from '@components/common/Card';
 import { MapPanel } from '@components/common/MapPanel';
 import { FormInput } from '@components/inputs/FormInput';
 import { Row } from '@components/layout/Stack';
-import { useDevice } from '@hooks/useDevice';
-import { useSnackbar } from '@hooks/useSnackbar';
+import { useDirections } from '@hooks/useDirections';
 import type { Coordinates } from '@utils/distance';
 import { parsePastedCoordinates } from '@utils/pastedCoordinates';
 import { isPastedTextValid } from '@utils/yardForm';
@@ -43,15 +42,8 @@ export function PinEditor({
   actions,
 }: PinEditorProps): JSX.Element {
   const { t } = useTranslation();
-  const { launcher } = useDevice();
-  const showSnackbar = useSnackbar();
+  const openDirections = useDirections();
   const isConfirmed = isPinConfirmed(pin);
-
-  async function openMapsApp(): Promise<void> {
-    if (!(await launcher.openDirections({ address }))) {
-      showSnackbar({ text: t('job.noMapsApp'), isError: true });
-    }
-  }
 
   return (
     <>
@@ -69,7 +61,11 @@ export function PinEditor({
         )}
         {!isConfirmed && address.trim() !== '' && (
           <Row gap="none" justify="space-evenly" isWrapping>
-            <TextButton icon={ExternalLink} label={t('yards.pin.openMaps')} onPress={openMapsApp} />
+            <TextButton
+              icon={ExternalLink}
+              label={t('yards.pin.openMaps')}
+              onPress={() => openDirections({ address })}
+            />
             {actions}
           </Row>
         )}
