@@ -38,10 +38,12 @@ test('airplane mode takes a phone offline', async ({ page }) => {
 });
 
 test('a caught invite opens in the app', async ({ page, company }) => {
-  await company.invite(createEmail('rosa'));
+  const email = createEmail('rosa');
+  await company.invite(email);
 
   const panel = page.getByRole('region', { name: 'Field phone' });
-  await panel.getByRole('button', { name: 'Open in app' }).first().click();
+  const mail = panel.getByRole('article').filter({ hasText: email });
+  await mail.getByRole('button', { name: 'Open in app' }).click();
 
   await expect(getPhone(page, 'Field phone').getByText('Sign out and join').first()).toBeVisible();
 });

@@ -5,7 +5,6 @@ import { openHtmlInNewTab } from './openDocument';
 import { PanelSection } from './PanelSection';
 
 const POLL_INTERVAL_MS = 1500;
-const VISIBLE_MESSAGE_COUNT = 5;
 
 export function Mailbox({ onOpenInApp }: { onOpenInApp: (url: string) => void }): ReactElement {
   const [messages, setMessages] = useState<CaughtMail[]>([]);
@@ -22,7 +21,7 @@ export function Mailbox({ onOpenInApp }: { onOpenInApp: (url: string) => void })
 
   return (
     <PanelSection title="Caught mail" emptyText="Invites and password resets arrive here.">
-      {messages.slice(0, VISIBLE_MESSAGE_COUNT).map(({ id, to, subject, html, links: [link] }) => (
+      {messages.map(({ id, to, subject, html, links: [link] }) => (
         <article key={id}>
           <strong>{subject}</strong>
           <p>To {to}</p>
