@@ -10,7 +10,8 @@ export const serverDataSlice = createSlice({
   name: 'serverData',
   initialState: EMPTY_SERVER_DATA,
   reducers: {
-    serverDataChanged: (_state, action: PayloadAction<ServerData>) => action.payload,
+    // Immer skips a frozen root. Freezing every cached record would delay the first screen.
+    serverDataChanged: (_state, action: PayloadAction<ServerData>) => Object.freeze(action.payload),
   },
   extraReducers: builder => builder.addCase(signedOut, () => EMPTY_SERVER_DATA),
 });
