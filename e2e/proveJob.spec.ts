@@ -215,6 +215,21 @@ test('a note on a scheduled job reaches the server', async ({ company, visit: { 
   await waitForServerJob(company, job, { notes: [{ text: 'Owner wants <3 inches & no bagging' }] });
 });
 
+test('a note survives the removal of its job while it is typed', async ({
+  company,
+  visit: { phone, job },
+}) => {
+  await phone.tap('Add a note');
+  await phone.fill('Note', 'Already here');
+
+  await company.removeJob(job);
+  await phone.resume();
+  await expect(phone.page.getByText('This job is no longer on your route')).toBeAttached();
+  await phone.tap('Save note');
+
+  await waitForServerJob(company, job, { notes: [{ text: 'Already here' }] });
+});
+
 test('an issue reaches the server with its photo', async ({ company, visit: { phone, job } }) => {
   await phone.tap('Report an issue');
   await phone.getRow('Dog').click();

@@ -138,13 +138,7 @@ test('a job that is removed while it is open', async ({ company, openPhone, capt
   const job = await company.addJob(mower);
   const phone = await openPhone(mower);
   await openJob(phone, job);
-  await company.admin.api.put(`/routes/${job.routeId}`, {
-    mowerId: mower.id,
-    date: job.date,
-    yardIds: [],
-    removedYardIds: [job.yardId],
-    updatedAt: new Date().toISOString(),
-  });
+  await company.removeJob(job);
   await phone.resume();
   await expect(phone.getText(phone.t('job.removed.title'))).toBeVisible();
   await capture(phone, 'removed');

@@ -106,6 +106,16 @@ export class Company {
     return (await this.addRoute(mower, yards, date)).jobs.at(-1)!;
   }
 
+  async removeJob(job: Job): Promise<void> {
+    await this.admin.api.put(`/routes/${job.routeId}`, {
+      mowerId: job.mowerId,
+      date: job.date,
+      yardIds: [],
+      removedYardIds: [job.yardId],
+      updatedAt: getTimestamp(),
+    });
+  }
+
   async getRoutes(from = this.today, to = from): Promise<Route[]> {
     return (await this.admin.api.get('/routes', { params: { from, to } })).data.items;
   }

@@ -1,12 +1,12 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { ApiError } from '@services/apiError';
 import { findJob } from '@services/sync/rules/views';
 import { selectDisplayedData } from '@store/selectors';
 import type { JobDetail } from '@typings/api';
 
 import { useCachedData } from './useCachedData';
 import type { CachedData } from './useCachedData';
+import { useLastValue } from './useLastValue';
 import { useAppSelector, useSyncEngine } from './useRuntime';
 
 /** `events` is empty until the job's own request has succeeded once. */
@@ -16,9 +16,21 @@ export function useJob(jobId: string): CachedData<JobDetail> {
     const job = findJob(data, jobId);
     return job && { ...job, events: data.jobEvents[jobId] ?? [] };
   }, [data, jobId]);
-  const result = useCachedData(useSyncEngine().queries.getJobQuery(jobId), detail);
+  // A pull drops a job that the office has removed. The open screen keeps it, with any typed text,
+  // until the job's own request returns it with `isRemoved`.
+  const lastDetail = useLastValue(detail ?? null);
+  const isDropped = detail === undefined && lastDetail?.id === jobId;
+  const result = useCachedData(
+    useSyncEngine().queries.getJobQuery(jobId),
+    isDropped ? lastDetail : detail,
+  );
 
-  // Events without their job mean that it was loaded, and has since been removed from its route.
-  const isRemoved = result.isLoading && jobId in data.jobEvents;
-  return isRemoved ? { ...result, isLoading: false, error: new ApiError('not_found') } : result;
+  const { refetch } = result;
+  useEffect(() => {
+    if (isDropped) {
+      void refetch();
+    }
+  }, [isDropped, refetch]);
+
+  return result;
 }
