@@ -15,6 +15,8 @@ import { SelectionMark } from './SelectionMark';
 
 type ListItemProps = {
   title: string;
+  /** For a title without spaces, such as an e-mail address, which would break inside a word. */
+  isTitleSingleLine?: boolean;
   subtitle?: string;
   /** Shown in an `IconTile`, when there is no `leading` element. */
   icon?: IconComponent;
@@ -36,6 +38,7 @@ type ListItemProps = {
 
 export function ListItem({
   title,
+  isTitleSingleLine = false,
   subtitle,
   icon,
   tone,
@@ -56,7 +59,12 @@ export function ListItem({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <Column gap="xxs" isFlexible>
-        <AppText variant="row" color={tone === 'danger' ? 'dangerText' : 'text'}>
+        <AppText
+          variant="row"
+          numberOfLines={isTitleSingleLine ? 1 : undefined}
+          ellipsizeMode="middle"
+          color={tone === 'danger' ? 'dangerText' : 'text'}
+        >
           {title}
         </AppText>
         {subtitle ? (

@@ -17,6 +17,7 @@ type MenuAction = {
 
 type MenuSheetProps = {
   title: string;
+  isTitleSingleLine?: boolean;
   subtitle?: string;
   /** `false` entries are omitted, so an action can be written as `condition && {...}`. */
   actions: (MenuAction | false)[];

@@ -14,6 +14,8 @@ import { Overlay } from './Overlay';
 
 type ModalSheetProps = {
   title: string;
+  /** For a title without spaces, such as an e-mail address, which would break inside a word. */
+  isTitleSingleLine?: boolean;
   subtitle?: string;
   onClose: () => void;
   children: ReactNode;
@@ -30,6 +32,7 @@ type ModalSheetProps = {
 /** Open while mounted. Render a dialog that opens on top of it as its child, as iOS requires. */
 export function ModalSheet({
   title,
+  isTitleSingleLine = false,
   subtitle,
   onClose,
   children,
@@ -45,7 +48,13 @@ export function ModalSheet({
     <Overlay label={title} placement="sheet" isFullHeight={!isScrollable} onClose={requestClose}>
       <View style={styles.header}>
         <Column gap="none" isFlexible>
-          <AppText role="heading" variant="header" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <AppText
+            role="heading"
+            variant="header"
+            numberOfLines={isTitleSingleLine ? 1 : undefined}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle ? (

@@ -81,11 +81,11 @@ export function ComparisonSlider({ before, after }: ComparisonSliderProps): JSX.
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={styles.frame}
       >
-        <PhotoImage photoId={after.id} size="full" />
+        <PhotoImage photoId={after.id} size="full" iconSide="right" />
         <PhotoLabel photo={after} corner="right" />
         <Animated.View style={[styles.layer, clipStyle]}>
           <Animated.View style={[styles.layer, clippedPhotoStyle]}>
-            <PhotoImage photoId={before.id} size="full" />
+            <PhotoImage photoId={before.id} size="full" iconSide="left" />
             <PhotoLabel photo={before} />
           </Animated.View>
         </Animated.View>

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   inset: { borderRadius: radii.card, paddingHorizontal: spacing.card },
 });

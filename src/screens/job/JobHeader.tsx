@@ -26,7 +26,7 @@ export function JobHeader({ job }: { job: Job }): JSX.Element {
           {job.status === 'in_progress' && startedAt ? (
             <MowingTimer startedAt={startedAt} />
           ) : (
-            <JobStatusTag status={job.status} />
+            !job.isRemoved && <JobStatusTag status={job.status} />
           )}
         </>
       }

@@ -18,6 +18,7 @@ export function MemberMenu({ member, onOpen }: MemberMenuProps): JSX.Element {
   return (
     <MenuSheet
       title={member.displayName}
+      isTitleSingleLine={member.status === 'invited'}
       subtitle={member.status === 'invited' ? t('team.menu.notJoined') : member.email}
       actions={listMemberActions(member, { currentUserId: user.id, hasRegularYards }).map(
         action => ({

@@ -51,6 +51,7 @@ export function MemberRow({ member, isCurrentUser, onPress }: MemberRowProps): J
   return (
     <ListItem
       title={displayName}
+      isTitleSingleLine={member.status === 'invited'}
       icon={Mail}
       tone="accent"
       leading={

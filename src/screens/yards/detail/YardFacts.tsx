@@ -46,16 +46,18 @@ export function YardFacts({ yard, nextJob, onEdit }: YardFactsProps): JSX.Elemen
       {yard.notes ? (
         <ListItem icon={StickyNote} title={t('yards.field.notes')} subtitle={yard.notes} />
       ) : null}
-      <ListItem
-        icon={Repeat}
-        title={
-          schedule ? describeSchedule(schedule, t, formatWeekday) : t('yards.detail.noSchedule')
-        }
-        subtitle={
-          schedule ? joinDetails(mower?.displayName, dueText) : t('yards.detail.addSchedule')
-        }
-        onPress={onEdit}
-      />
+      {(schedule || !yard.archived) && (
+        <ListItem
+          icon={Repeat}
+          title={
+            schedule ? describeSchedule(schedule, t, formatWeekday) : t('yards.detail.noSchedule')
+          }
+          subtitle={
+            schedule ? joinDetails(mower?.displayName, dueText) : t('yards.detail.addSchedule')
+          }
+          onPress={onEdit}
+        />
+      )}
       {nextJob && (
         <ListItem
           icon={CalendarCheck}
