@@ -66,9 +66,7 @@ test('a new route', async ({ company, openPhone, capture }) => {
   await expect(phone.getButton(t('common.undo'))).toBeVisible();
   await capture(phone, 'shortened');
 
-  await phone.screen.getByTestId('drag-handle').nth(2).hover();
-  await phone.page.mouse.down();
-  await expect.poll(async () => (await phone.getOutput()).vibrationCount).toBe(1);
+  await phone.pickUp(phone.screen.getByTestId('drag-handle').nth(2));
   await capture(phone, 'dragging');
   await phone.page.mouse.up();
 

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createI18n, resolveLanguage } from '@locales/i18n';
@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@utils/dates';
 import type { DeviceOutput, DeviceSettings } from '../../dev/fakes/deviceState';
 import { getPreviewUrl } from './stack';
 
-const LONG_PRESS_MS = 600;
+const PICKUP_TIMEOUT_MS = 3000;
 const DRAG_STEP_PX = 10;
 const DROP_DELAY_MS = 400;
 
@@ -76,14 +76,24 @@ export class Phone {
     await this.screen.getByRole('tab', { name }).click();
   }
 
-  /** Long-presses `source` and drops it on the center of `target`. */
+  /** Presses `handle` until its row is picked up. The list ignores presses until it is measured. */
+  async pickUp(handle: Locator): Promise<void> {
+    const getVibrationCount = async (): Promise<number> => (await this.getOutput()).vibrationCount;
+    await expect(async () => {
+      await this.page.mouse.up();
+      const vibrationCount = await getVibrationCount();
+      await handle.hover();
+      await this.page.mouse.down();
+      await expect.poll(getVibrationCount, { timeout: PICKUP_TIMEOUT_MS }).toBe(vibrationCount + 1);
+    }).toPass();
+  }
+
+  /** Picks up `source` and drops it on the center of `target`. */
   async drag(source: Locator, target: Locator): Promise<void> {
-    await source.hover();
+    await this.pickUp(source);
     const start = await getCenter(source);
     const end = await getCenter(target);
     const { mouse } = this.page;
-    await mouse.down();
-    await this.page.waitForTimeout(LONG_PRESS_MS);
     const steps = Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / DRAG_STEP_PX);
     await mouse.move(end.x, end.y, { steps });
     await this.page.waitForTimeout(DROP_DELAY_MS);

@@ -11,6 +11,8 @@ export const BASE_CONFIG: PlaywrightTestConfig<PhoneOptions> = {
   globalSetup: path.join(__dirname, 'globalSetup.ts'),
   outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only when retried is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: '50%',
   reporter: 'list',
   timeout: 240_000,
